@@ -28,3 +28,13 @@ export const localWallClock = (date: Date) =>
 
 /** A Date that shows these digits in the device's zone, for pickers. */
 export const wallClockAsLocalDate = (wallClock: string) => new Date(wallClock);
+
+/** A calendar day, `YYYY-MM-DD`. Such texts sort as their days do. */
+export const daySchema = z.iso.date();
+
+/** The day on the device's own calendar. */
+export const localDay = (date: Date) => localWallClock(date).slice(0, 10);
+
+/** The latest day that has begun anywhere on Earth, which is at UTC+14. */
+export const latestDay = (now: number) =>
+  wallClockFromMs(now + 14 * HOUR).slice(0, 10);

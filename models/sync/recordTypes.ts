@@ -1,10 +1,14 @@
+import {certificationSchemaAt, type Certification} from '../certification';
 import {diveSchemaAt, type Dive} from '../dive';
 import {isPackedProfile} from '../dive/profile';
+import {gearSchema, type Gear} from '../gear';
 import type {RecordType, SyncedRecord} from './record';
 
 /** Everything that syncs. A new type needs an entry here and below, no more. */
 export interface RecordData {
   dive: Dive;
+  gear: Gear;
+  certification: Certification;
 }
 export type RecordTypeName = keyof RecordData;
 
@@ -21,6 +25,11 @@ const RECORD_TYPES: {[Name in RecordTypeName]: RecordType<RecordData[Name]>} = {
     ],
     recoverableText: ['notes', 'siteNameFree'],
     attachment: {idOf: dive => dive.profile?.id, isValid: isPackedProfile},
+  },
+  gear: {schemaAt: () => gearSchema, linkedFields: [['brand', 'model']]},
+  certification: {
+    schemaAt: certificationSchemaAt,
+    linkedFields: [['agency', 'level']],
   },
 };
 
