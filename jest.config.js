@@ -1,4 +1,4 @@
-const ESM_ONLY = ['uuid', 'jose', 'cookie', 'nodemailer'];
+const ESM_ONLY = ['@exodus', 'uuid', 'jose', 'cookie', 'nodemailer'];
 
 const logic = {
   displayName: 'logic',
