@@ -24,4 +24,27 @@ const logic = {
   setupFiles: ['<rootDir>/testing/seedProperties.js'],
 };
 
-module.exports = {projects: [logic], testTimeout: 60_000};
+const NEED_BABEL = [
+  ...ESM_ONLY,
+  'react-native[\\w-]*',
+  '@react-native[\\w-]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@dr.pogodin',
+];
+
+const components = {
+  displayName: 'components',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/testing/seedProperties.js',
+    '<rootDir>/testing/nativeEdge.js',
+  ],
+};
+
+module.exports = {projects: [logic, components], testTimeout: 60_000};

@@ -1,0 +1,33 @@
+/* eslint-env jest */
+// Doubles for the native libraries that component tests cannot load.
+
+// Reanimated itself stays real: its own mock hangs `userEvent`.
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/lib/module/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-get-random-values', () => ({}));
+
+jest.mock('react-native-keychain', () => {
+  const secrets = new Map();
+  return {
+    ACCESSIBLE: {},
+    STORAGE_TYPE: {},
+    getGenericPassword: async ({service} = {}) => secrets.get(service) ?? false,
+    setGenericPassword: async (username, password, {service} = {}) => {
+      secrets.set(service, {service, username, password});
+      return {service};
+    },
+    resetGenericPassword: async ({service} = {}) => secrets.delete(service),
+  };
+});
