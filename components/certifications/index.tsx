@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type CertificationsParams = {};
+
+export const certificationsScreens: ScreenTable<CertificationsParams> = {};

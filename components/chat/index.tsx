@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type ChatParams = {};
+
+export const chatScreens: ScreenTable<ChatParams> = {};

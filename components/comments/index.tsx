@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type CommentsParams = {};
+
+export const commentsScreens: ScreenTable<CommentsParams> = {};

@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type GearParams = {};
+
+export const gearScreens: ScreenTable<GearParams> = {};

@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type MediaParams = {};
+
+export const mediaScreens: ScreenTable<MediaParams> = {};

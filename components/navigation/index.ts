@@ -1,0 +1,4 @@
+export {openScreen} from './navigationRef';
+export {useAppNavigation} from './routes';
+export type {ScreenName, ScreenParams, ScreenProps} from './routes';
+export type {ScreenTable} from './screenTable';

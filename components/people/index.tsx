@@ -1,0 +1,5 @@
+import type {ScreenTable} from '../navigation/screenTable';
+
+export type PeopleParams = {};
+
+export const peopleScreens: ScreenTable<PeopleParams> = {};

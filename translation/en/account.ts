@@ -1,0 +1,3 @@
+export const account = {
+  problems: {},
+} as const;

@@ -1,0 +1,3 @@
+export const buddies = {
+  problems: {},
+} as const;

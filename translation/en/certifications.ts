@@ -1,0 +1,3 @@
+export const certifications = {
+  problems: {},
+} as const;

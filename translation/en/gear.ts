@@ -1,0 +1,3 @@
+export const gear = {
+  problems: {},
+} as const;

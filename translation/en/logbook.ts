@@ -1,0 +1,3 @@
+export const logbook = {
+  problems: {},
+} as const;

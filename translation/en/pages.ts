@@ -1,0 +1,3 @@
+export const pages = {
+  problems: {},
+} as const;

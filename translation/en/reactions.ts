@@ -1,0 +1,3 @@
+export const reactions = {
+  problems: {},
+} as const;

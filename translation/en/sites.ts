@@ -1,0 +1,3 @@
+export const sites = {
+  problems: {},
+} as const;

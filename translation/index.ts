@@ -1,0 +1,21 @@
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  resources: {en: {translation: en}},
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: {escapeValue: false},
+});
+
+export {i18next};
