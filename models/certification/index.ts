@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {rule} from './problem';
-import {syncedFields} from './sync/record';
-import {requiredText} from './text';
-import {daySchema, latestDay, type Clock} from './time';
+import {rule} from '../problem';
+import {syncedFields} from '../sync/record';
+import {requiredText} from '../text';
+import {daySchema, latestDay, type Clock} from '../time';
 
 export const AGENCIES = ['PADI', 'SSI', 'NAUI', 'CMAS', 'other'] as const;
 export type Agency = (typeof AGENCIES)[number];
