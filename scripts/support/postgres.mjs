@@ -1,16 +1,18 @@
-import {spawnSync} from 'node:child_process';
-import {chownSync, existsSync} from 'node:fs';
+import {chownSync, existsSync, readdirSync} from 'node:fs';
 import {createServer} from 'node:net';
 import {once} from 'node:events';
 import path from 'node:path';
 import {outputOf, scratchFolder, succeeds} from './run.mjs';
 
-/** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
+// Debian keeps the server's programs off the PATH, in a folder a version.
+const DEBIAN = '/usr/lib/postgresql';
+
+/** The folder of PostgreSQL's server programs, if it is installed. */
 export function findPostgres() {
-  const {stdout} = spawnSync('pg_config', ['--bindir'], {encoding: 'utf8'});
-  return [...process.env.PATH.split(path.delimiter), stdout?.trim()].find(
-    folder => folder && existsSync(path.join(folder, 'initdb')),
-  );
+  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN) : [];
+  return process.env.PATH.split(path.delimiter)
+    .concat(versions.map(version => path.join(DEBIAN, version, 'bin')))
+    .find(folder => existsSync(path.join(folder, 'initdb')));
 }
 
 async function freePort() {
