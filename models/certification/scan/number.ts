@@ -20,7 +20,9 @@ const NUMBERS: Vocabulary<'own' | 'other' | 'named' | 'bare'> = {
     ],
     ['named', MENTIONS_OTHERS],
     ['own', new RegExp(`\\b(?:${OWN})[ .-]{0,2}${NUMBER}`)],
-    ['bare', new RegExp(`(?:^|\\s)${NUMBER}`)],
+    ['bare', new RegExp(`^${NUMBER}`)],
+    // After a word that was misread, it could be anyone's.
+    ['other', new RegExp(`\\s${NUMBER}`)],
   ],
   optional: 'named',
 };

@@ -153,6 +153,7 @@ describe('dates', () => {
 test.each([
   'Instructor No. 345678',
   'Instructor Cert No. 345678',
+  'lnstr. No. 345678',
   'Instructor: Teacher #345678',
   'Instructor: Teacher\nNo. 345678',
   'Diver No. Instructor No.\n???? 345678',
