@@ -24,29 +24,45 @@ export type ProfileRef = z.infer<typeof profileRefSchema>;
 // Three columns of differences: seconds, millimetres, hundredths of a degree.
 type Columns = [number[], number[], (number | null)[]];
 
-export function packSamples(samples: Sample[]) {
-  const columns: Columns = [[], [], []];
-  const [times, depths, temperatures] = columns;
-  let lastTime = 0;
-  let lastDepth = 0;
-  let lastTemperature = 0;
-  for (const {tSec, depthM, tempC} of samples) {
-    const time = Math.round(tSec);
-    const depth = Math.round(depthM * 1000);
-    times.push(time - lastTime);
-    depths.push(depth - lastDepth);
-    lastTime = time;
-    lastDepth = depth;
-    if (tempC === undefined) {
-      temperatures.push(null);
+/** Samples as three lists of equal length; NaN is a missing temperature. */
+export interface SampleColumns {
+  tSec: number[];
+  depthM: number[];
+  tempC: number[];
+}
+
+const columnsOf = (samples: Sample[]): SampleColumns => ({
+  tSec: samples.map(sample => sample.tSec),
+  depthM: samples.map(sample => sample.depthM),
+  tempC: samples.map(sample => sample.tempC ?? NaN),
+});
+
+function differences(values: number[], scale: number) {
+  const steps: (number | null)[] = [];
+  let last = 0;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i]! * scale;
+    if (value >= -Infinity) {
+      // Rounds without a call, which matters on Hermes.
+      const whole = (value + (value < 0 ? -0.5 : 0.5)) | 0;
+      steps[i] = whole - last;
+      last = whole;
     } else {
-      const temperature = Math.round(tempC * 100);
-      temperatures.push(temperature - lastTemperature);
-      lastTemperature = temperature;
+      steps[i] = null;
     }
   }
-  return JSON.stringify(columns);
+  return steps;
 }
+
+const packColumns = ({tSec, depthM, tempC}: SampleColumns) =>
+  JSON.stringify([
+    differences(tSec, 1),
+    differences(depthM, 1000),
+    differences(tempC, 100),
+  ]);
+
+export const packSamples = (samples: Sample[]) =>
+  packColumns(columnsOf(samples));
 
 export function unpackSamples(packed: string): Sample[] {
   const [times, depths, temperatures] = JSON.parse(packed) as Columns;
@@ -83,13 +99,14 @@ export function isPackedProfile(packed: string) {
   }
 }
 
-function outlineOf(samples: Sample[]) {
-  const span = Math.max(1, samples[samples.length - 1]?.tSec ?? 0);
+function outlineOf({tSec, depthM}: SampleColumns) {
+  const span = Math.max(1, tSec[tSec.length - 1] ?? 0);
+  const stepsPerSecond = (OUTLINE_POINTS - 1) / span;
   const deepestInStep = new Array<number>(OUTLINE_POINTS).fill(-1);
-  for (const {tSec, depthM} of samples) {
-    const step = Math.round((tSec / span) * (OUTLINE_POINTS - 1));
-    if (depthM > (deepestInStep[step] ?? Infinity)) {
-      deepestInStep[step] = depthM;
+  for (let i = 0; i < tSec.length; i++) {
+    const step = (tSec[i]! * stepsPerSecond + 0.5) | 0;
+    if (depthM[i]! > (deepestInStep[step] ?? Infinity)) {
+      deepestInStep[step] = depthM[i]!;
     }
   }
   const deepest = Math.max(0.1, ...deepestInStep);
@@ -100,8 +117,11 @@ function outlineOf(samples: Sample[]) {
   });
 }
 
-/** Samples in time order, as a dive's `profile` and the text stored under it. */
-export const createProfile = (samples: Sample[]) => ({
-  profile: {id: uuid(), outline: outlineOf(samples)} satisfies ProfileRef,
-  packed: packSamples(samples),
+export const profileFromColumns = (columns: SampleColumns) => ({
+  profile: {id: uuid(), outline: outlineOf(columns)} satisfies ProfileRef,
+  packed: packColumns(columns),
 });
+
+/** Samples in time order, as a dive's `profile` and the text stored under it. */
+export const createProfile = (samples: Sample[]) =>
+  profileFromColumns(columnsOf(samples));
