@@ -1,0 +1,10 @@
+import {accountsFeature} from './accounts';
+import type {Feature} from './context';
+import {limitsFeature} from './limits';
+import {syncFeature} from './sync';
+
+export const FEATURES: Feature[] = [
+  limitsFeature,
+  accountsFeature,
+  syncFeature,
+];
