@@ -1,20 +1,18 @@
-const ESM_ONLY = ['@exodus', 'uuid', 'jose', 'cookie', 'nodemailer'];
+// Packages that use `import`, which Jest cannot run until Babel rewrites it.
+const ESM_ONLY = ['@electric-sql', '@exodus', 'uuid', 'jose', 'cookie'];
 
 const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: {
-    '\\.[jt]s$': [
+    '\\.[cm]?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
+        compact: true,
         presets: [
-          [
-            '@babel/preset-env',
-            // PGlite loads its WebAssembly through real dynamic imports.
-            {targets: {node: 'current'}, exclude: ['transform-dynamic-import']},
-          ],
+          ['@babel/preset-env', {targets: {node: 'current'}}],
           ['@babel/preset-typescript', {allowDeclareFields: true}],
         ],
       },

@@ -7,12 +7,9 @@ import {findPostgres, startPostgres} from './support/postgres.mjs';
 import {npm, scratchFolder, succeeds, tool} from './support/run.mjs';
 import {jestResults, playwrightResults} from './support/testResults.mjs';
 
-// PGlite loads its WebAssembly through dynamic imports.
-const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --experimental-vm-modules --disable-warning=ExperimentalWarning`;
-
 const jest = (args, TEST_DATABASE_URL) =>
   succeeds(...tool('jest/bin/jest.js', ...args), {
-    env: {...process.env, NODE_OPTIONS, TEST_DATABASE_URL},
+    env: {...process.env, TEST_DATABASE_URL},
   });
 
 if (process.argv.length > 2) {
