@@ -1,6 +1,16 @@
 // Bundles the command line into dist/cli, with the migrations beside it.
 import {chmodSync, cpSync, rmSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {build} from 'esbuild';
+
+// Packages stay outside the bundle, but Node would refuse a plain JSON import.
+const bundleJson = {
+  name: 'bundle-json',
+  setup: ({onResolve}) =>
+    onResolve({filter: /\.json$/}, ({path, importer}) => ({
+      path: createRequire(importer).resolve(path),
+    })),
+};
 
 for (const folder of ['dist/cli', 'dist/migrations']) {
   rmSync(folder, {recursive: true, force: true});
@@ -15,6 +25,7 @@ await build({
   platform: 'node',
   target: 'node20',
   packages: 'external',
+  plugins: [bundleJson],
   logLevel: 'warning',
 });
 cpSync('server/db/migrations', 'dist/migrations', {recursive: true});

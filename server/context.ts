@@ -60,6 +60,11 @@ export interface Feature {
     ownerId: string,
     changes: ChangedRecord[],
   ): Promise<void>;
+  /** After divers gained or lost the right to act as a page, or it was deleted. */
+  afterPageStaffChanged?(
+    context: Context,
+    change: {pageId: string; added: string[]; removed: string[]},
+  ): Promise<void>;
   /**
    * Inside the deleting transaction, for what foreign keys cannot do. It may
    * refuse, and may return work to do once the deletion is committed.

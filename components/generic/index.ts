@@ -3,6 +3,7 @@ export {Badge} from './Badge';
 export {Button} from './Button';
 export {Card} from './Card';
 export {Chip, ChipRow} from './Chip';
+export {CountryPicker, useCountryName} from './CountryPicker';
 export {describeError, describeProblem} from './describeError';
 export {HeaderButton} from './Header';
 export {Icon} from './Icon';

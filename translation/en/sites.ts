@@ -1,3 +1,10 @@
 export const sites = {
-  problems: {},
+  country: {
+    label: 'Country',
+    search: 'Search countries',
+    none: 'No country has that name',
+  },
+  problems: {
+    unknownCountry: 'Choose a country.',
+  },
 } as const;

@@ -49,6 +49,36 @@ CREATE TABLE "rate_windows" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "page_follows" (
+	"follower_id" uuid NOT NULL,
+	"page_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "page_follows_follower_id_page_id_pk" PRIMARY KEY("follower_id","page_id")
+);
+--> statement-breakpoint
+CREATE TABLE "page_staff" (
+	"page_id" uuid NOT NULL,
+	"diver_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "page_staff_page_id_diver_id_pk" PRIMARY KEY("page_id","diver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"kind" text NOT NULL,
+	"description" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"website" text,
+	"address" text,
+	"lat" double precision,
+	"lng" double precision,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"record_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -78,10 +108,17 @@ CREATE TABLE "sync_counters" (
 --> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_follows" ADD CONSTRAINT "page_follows_follower_id_accounts_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_follows" ADD CONSTRAINT "page_follows_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_staff" ADD CONSTRAINT "page_staff_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_staff" ADD CONSTRAINT "page_staff_diver_id_accounts_id_fk" FOREIGN KEY ("diver_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_record_id_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "page_follows_page_id_index" ON "page_follows" USING btree ("page_id");--> statement-breakpoint
+CREATE INDEX "page_staff_diver_id_index" ON "page_staff" USING btree ("diver_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_owner_a_page" ON "page_staff" USING btree ("page_id") WHERE role = 'owner';--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_id_version_index" ON "records" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "records_to_purge" ON "records" USING btree ("stored_at") WHERE deleted and data is not null;--> statement-breakpoint
 CREATE INDEX "dives_by_owner" ON "records" USING btree ("owner_id","start_at","id") WHERE visibility is not null;--> statement-breakpoint
