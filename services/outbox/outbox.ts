@@ -84,7 +84,9 @@ export class Outbox {
 
   private async load() {
     if (!this.loaded) {
-      const {storage} = this.workspace;
+      const {storage, records} = this.workspace;
+      // The Logbook's rows are read first.
+      await records.ready().catch(() => undefined);
       const keys = await storage.getAllKeys();
       const entries = await readMany(
         storage,
