@@ -26,7 +26,7 @@ function addSample(run: SampleRun, depthM?: number) {
   }
 }
 
-function scanSamples(text: string, from: number, _: string, run: SampleRun) {
+function scanSamples(text: string, from: number, run: SampleRun) {
   let scanned = (PLAIN_SAMPLE.lastIndex = from);
   for (let found; (found = PLAIN_SAMPLE.exec(text));) {
     addSample(run, +found[1]!);

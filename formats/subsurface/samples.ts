@@ -61,12 +61,7 @@ function samplePattern(quote: string) {
 const PATTERNS = [samplePattern("'"), samplePattern('"')];
 
 /** The fast path: samples exactly as Subsurface writes them. */
-export function scanSamples(
-  text: string,
-  from: number,
-  _prefix: string,
-  run: SampleRun,
-) {
+export function scanSamples(text: string, from: number, run: SampleRun) {
   let scanned = from;
   for (const pattern of PATTERNS) {
     pattern.lastIndex = scanned;

@@ -118,7 +118,7 @@ function readDive(
   if (!definitions.isOurs) {
     values.waterTempC ??= summary?.coldestC;
   }
-  if (run?.hasExtras || run?.pressures.size) {
+  if (run?.hasExtras) {
     notKept.add('computerData');
   }
   return {

@@ -1,130 +1,102 @@
 import type {SampleRun} from '../samples/run';
 import {number} from '../values';
-import {all, attribute, textAt, type Element} from '../xml/element';
+import {attribute, type Element} from '../xml/element';
 import {PASCALS_PER_BAR, ZERO_CELSIUS_K} from './vocabulary';
 
-const KEPT = ['depth', 'divetime', 'temperature', 'switchmix'];
-const EXTRA_TAG = new RegExp(`<(?!/|([\\w.-]+:)?(${KEPT.join('|')})\\b)`);
-const PLAIN_PRESSURE = /^(?: ref="([^"&\s]*)")?>([^<&,]+)<\//;
+/** Gathers one waypoint's children, whether scanned or parsed. */
+class Waypoint {
+  private tSec?: number;
+  private depthM?: number;
+  private kelvin?: number;
+  private mix?: string;
+  private readonly run: SampleRun;
 
-export function readWaypoint(waypoint: Element, run: SampleRun) {
-  const tSec = number(textAt(waypoint, 'divetime'));
-  const depthM = number(textAt(waypoint, 'depth'));
-  const kelvin = number(textAt(waypoint, 'temperature')) ?? NaN;
-  // A waypoint may carry only an event or a pressure.
-  if (depthM !== undefined) {
-    run.add(tSec ?? NaN, depthM, kelvin - ZERO_CELSIUS_K);
+  constructor(run: SampleRun) {
+    this.run = run;
   }
-  for (const pressure of all(waypoint, 'tankpressure')) {
-    run.addPressure(
-      attribute(pressure, 'ref') ?? attribute(pressure, 'tankref') ?? '',
-      (number(pressure.text) ?? NaN) / PASCALS_PER_BAR,
-    );
+
+  take(name: string, text: string, ref?: string) {
+    if (name === 'depth') {
+      this.depthM ??= number(text);
+    } else if (name === 'divetime') {
+      this.tSec ??= number(text);
+    } else if (name === 'temperature') {
+      this.kelvin ??= number(text);
+    } else if (name === 'switchmix') {
+      this.mix ??= ref || text.trim();
+    } else {
+      this.run.hasExtras = true;
+      if (name === 'tankpressure') {
+        this.run.addPressure(ref ?? '', (number(text) ?? 0) / PASCALS_PER_BAR);
+      }
+    }
   }
-  for (const change of all(waypoint, 'switchmix')) {
-    const mix = attribute(change, 'ref') ?? change.text;
-    run.switches.push({tSec: tSec ?? 0, mix});
-  }
-  if (run.length <= 1) {
-    run.hasExtras ||= waypoint.children.some(({name}) => !KEPT.includes(name));
+
+  finish() {
+    const {run, tSec, depthM, kelvin = NaN, mix} = this;
+    // A waypoint may carry only an event or a pressure.
+    if (depthM !== undefined) {
+      run.add(tSec ?? NaN, depthM, kelvin - ZERO_CELSIUS_K);
+    }
+    if (mix) {
+      run.switches.push({tSec: tSec ?? 0, mix});
+    }
   }
 }
 
-/** Reads a waypoint's pressures, unless one is not plainly written. */
-function scanPressures(waypoint: string, opener: string, run: SampleRun) {
-  const readings = waypoint
-    .split(opener)
-    .slice(1)
-    .map(rest => PLAIN_PRESSURE.exec(rest));
-  if (readings.includes(null)) {
-    return false;
+export function readWaypoint({children}: Element, run: SampleRun) {
+  const waypoint = new Waypoint(run);
+  for (const child of children) {
+    const ref = attribute(child, 'ref') ?? attribute(child, 'tankref');
+    waypoint.take(child.name, child.text, ref);
   }
-  for (const reading of readings) {
-    run.addPressure(reading![1] ?? '', +reading![2]! / PASCALS_PER_BAR);
-  }
-  return true;
+  waypoint.finish();
 }
 
-const NOWHERE = 2 ** 29;
-/** Scanning a bounded window keeps each search for an absent tag short. */
-const WINDOW = 32_768;
+// Anchored and never lazy: a searching pattern is 50 times slower on Hermes.
+const PLAIN =
+  /\s*<waypoint>\s*<depth>([\d.]+)<\/depth>\s*<divetime>([\d.]+)<\/divetime>\s*(?:<temperature>([\d.]+)<\/temperature>\s*)?<\/waypoint>/y;
+const OPEN = /\s*<(?:\w+:)?waypoint>/y;
+const CLOSE = /\s*<\/(?:\w+:)?waypoint>/y;
+const CHILD =
+  /\s*<((?:\w+:)?(\w+))(?: ref="([^"<&]*)")?(?: (?!(?:tank)?ref=)\w+="[^"<]*")* ?(?:\/>|>([^<&]*)<\/\1>)/y;
+
+/** A waypoint of simple children in any order; returns its end, or 0. */
+function scanChildren(text: string, from: number, run: SampleRun) {
+  OPEN.lastIndex = from;
+  if (!OPEN.test(text)) {
+    return 0;
+  }
+  const waypoint = new Waypoint(run);
+  CLOSE.lastIndex = CHILD.lastIndex = OPEN.lastIndex;
+  for (
+    let child;
+    (child = CHILD.exec(text));
+    CLOSE.lastIndex = CHILD.lastIndex
+  ) {
+    waypoint.take(child[2]!, child[4] ?? '', child[3]?.trim());
+  }
+  if (!CLOSE.test(text)) {
+    return 0;
+  }
+  waypoint.finish();
+  return CLOSE.lastIndex;
+}
 
 /**
  * The fast path for waypoints, which are nearly all of a file. It stops at the
- * first one that is unusual in any way and leaves that to the parser. Each
- * `…At` is the next place of that tag, so no text is searched twice.
+ * first that is unusual in any way, and leaves that one to the parser.
  */
-export function scanWaypoints(
-  source: string,
-  from: number,
-  prefix: string,
-  run: SampleRun,
-) {
-  const text = source.slice(from, from + WINDOW);
-  const find = (tag: string, at: number) => {
-    const found = text.indexOf(tag, at);
-    return found < 0 ? NOWHERE : found;
-  };
-  const open = `<${prefix}waypoint>`;
-  const close = `</${prefix}waypoint>`;
-  const depthOpen = `<${prefix}depth>`;
-  const depthClose = `</${prefix}depth>`;
-  const timeOpen = `<${prefix}divetime>`;
-  const timeClose = `</${prefix}divetime>`;
-  const tempOpen = `<${prefix}temperature`;
-  const tempClose = `</${prefix}temperature>`;
-  const pressureOpen = `<${prefix}tankpressure`;
-
-  const switchAt = find(`<${prefix}switchmix`, 0);
-  const limit = Math.min(switchAt, find('<!', 0), find('<?', 0));
-  let depthAt = find(depthOpen, 0);
-  let timeAt = find(timeOpen, 0);
-  let tempAt = find(tempOpen, 0);
-  let pressureAt = find(pressureOpen, 0);
-  let at = 0;
-  let scanned = 0;
-  while (text.startsWith(open, at)) {
-    const end = text.indexOf(close, at);
-    if (end < 0 || end > limit || depthAt > end || timeAt > end) {
-      break;
+export function scanWaypoints(text: string, from: number, run: SampleRun) {
+  for (let at = from; ;) {
+    PLAIN.lastIndex = at;
+    for (let found; (found = PLAIN.exec(text)); at = PLAIN.lastIndex) {
+      run.add(+found[2]!, +found[1]!, +found[3]! - ZERO_CELSIUS_K);
     }
-    const depthEnd = text.indexOf(depthClose, depthAt);
-    const timeEnd = text.indexOf(timeClose, timeAt);
-    const depth = text.slice(depthAt + depthOpen.length, depthEnd);
-    const time = text.slice(timeAt + timeOpen.length, timeEnd);
-    const depthM = +depth;
-    const tSec = +time;
-    let kelvin = NaN;
-    if (tempAt < end) {
-      const tempEnd = text.indexOf(tempClose, tempAt);
-      kelvin = +text.slice(tempAt + tempOpen.length + 1, tempEnd);
-      tempAt = find(tempOpen, tempEnd);
-      if (!(kelvin > 0) || tempAt < end) {
-        break;
-      }
+    const end = scanChildren(text, at, run);
+    if (!end) {
+      return at;
     }
-    depthAt = text.indexOf(depthOpen, depthEnd) >>> 0;
-    timeAt = text.indexOf(timeOpen, timeEnd) >>> 0;
-    const isPlain =
-      (depthM > 0 || (depthM === 0 && depth.trim())) &&
-      (tSec > 0 || (tSec === 0 && time.trim())) &&
-      depthAt > end &&
-      timeAt > end;
-    if (!isPlain) {
-      break;
-    }
-    if (pressureAt < end) {
-      if (!scanPressures(text.slice(pressureAt, end), pressureOpen, run)) {
-        break;
-      }
-      pressureAt = find(pressureOpen, end);
-    }
-    if (run.length === 0) {
-      run.hasExtras ||= EXTRA_TAG.test(text.slice(at + open.length, end));
-    }
-    run.add(tSec, depthM, kelvin - ZERO_CELSIUS_K);
-    scanned = end + close.length;
-    at = text.indexOf('<', scanned) >>> 0;
+    at = end;
   }
-  return from + scanned;
 }

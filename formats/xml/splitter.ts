@@ -11,7 +11,7 @@ export interface Dialect {
   readRecord(record: Element, runs: SampleRun[]): void;
   sampleName: string;
   /** Reads plainly written samples from `at` on; returns where it stopped. */
-  scanSamples(text: string, at: number, prefix: string, run: SampleRun): number;
+  scanSamples(text: string, at: number, run: SampleRun): number;
   /** Reads one sample that the scanner left to the parser. */
   readSample(sample: Element, run: SampleRun): void;
 }
@@ -173,7 +173,7 @@ export class Splitter {
         this.record.pieces.push(`<${name} run="${this.runs.length}"/>`);
         this.runs.push((parent.run = new SampleRun()));
       }
-      this.taken = dialect.scanSamples(this.text, at, prefix, parent.run);
+      this.taken = dialect.scanSamples(this.text, at, parent.run);
       if (parent.run.length > LIMITS.samplesPerDive) {
         throw new UnreadableFile('recordTooLarge');
       }
