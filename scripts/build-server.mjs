@@ -1,9 +1,20 @@
 // Bundles the command line into dist/cli, with the migrations beside it.
-import {chmodSync, cpSync, rmSync} from 'node:fs';
+import {chmodSync, cpSync, readFileSync, rmSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {build} from 'esbuild';
 
-// Packages stay outside the bundle, but Node would refuse a plain JSON import.
+// Loaded file by file, these would double the time that `convert` takes to start.
+const BUNDLED = [
+  '@exodus/bytes',
+  'entities',
+  'fast-xml-parser',
+  'fflate',
+  'uuid',
+  'zod',
+];
+const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
+
+// Other packages stay outside the bundle, but Node would refuse a plain JSON import.
 const bundleJson = {
   name: 'bundle-json',
   setup: ({onResolve}) =>
@@ -24,7 +35,7 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  packages: 'external',
+  external: Object.keys(dependencies).filter(name => !BUNDLED.includes(name)),
   plugins: [bundleJson],
   logLevel: 'warning',
 });

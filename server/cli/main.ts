@@ -3,6 +3,10 @@ import {fileURLToPath} from 'node:url';
 
 // Each half loads on demand, so that `convert` never pays for the server.
 async function run(args: string[]) {
+  if (args[0] === 'convert') {
+    const {convert} = await import('./convert');
+    return convert(args.slice(1));
+  }
   const {operate} = await import('./operate');
   return operate(args, fileURLToPath(new URL('..', import.meta.url)));
 }
