@@ -16,6 +16,8 @@ export interface Draft {
   values: Partial<Dive>;
   summary?: ProfileSummary;
   disowned?: boolean;
+  /** A stated depth of zero is meant, rather than unknown. */
+  meansZero?: boolean;
 }
 
 type Issue = z.core.$ZodIssue;
@@ -127,10 +129,12 @@ export class Collector {
   }
 
   private check(
-    {values, summary, disowned}: Draft,
+    {values, summary, disowned, meansZero}: Draft,
     lost: Set<string>,
   ): ImportedDive | SkipReason {
-    const maxDepthM = values.maxDepthM || summary?.deepestM || values.maxDepthM;
+    const maxDepthM =
+      (meansZero ? undefined : values.maxDepthM || summary?.deepestM) ??
+      values.maxDepthM;
     const seconds = values.durationSec || summary?.lastSec;
     if (disowned) {
       return 'disowned';

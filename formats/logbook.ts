@@ -2,13 +2,6 @@ import type {Dive} from '../models/dive';
 import type {Gear} from '../models/gear';
 import type {SkipReason} from './failure';
 
-/** A file that is read piece by piece, wherever it is kept. */
-export interface LogbookFile {
-  name: string;
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
-
 /**
  * Awaited between small steps of long work, so that the caller can let the
  * screen draw, or cancel by throwing.

@@ -1,18 +1,14 @@
+import type {ReadableFile} from '../models/files';
 import {openDocument} from './document';
 import {Collector} from './draft';
 import {UnreadableFile} from './failure';
 import {LIMITS} from './limits';
-import {
-  emptyLogbook,
-  type Logbook,
-  type LogbookFile,
-  type Pause,
-} from './logbook';
+import {emptyLogbook, type Logbook, type Pause} from './logbook';
 import {joinBytes} from './xml/decode';
 import {isZip, readZip} from './zip';
 
 /** Small enough that one chunk never holds a phone's screen for long. */
-const CHUNK_BYTES = 65_536;
+const CHUNK_BYTES = 32_768;
 
 export interface ReadOptions {
   now: number;
@@ -27,7 +23,7 @@ export interface FailedFile {
   failure: UnreadableFile;
 }
 
-async function readChunk(file: LogbookFile, at: number, length: number) {
+async function readChunk(file: ReadableFile, at: number, length: number) {
   let chunk: Uint8Array;
   try {
     chunk = await file.read(at, Math.min(length, file.size - at));
@@ -41,7 +37,7 @@ async function readChunk(file: LogbookFile, at: number, length: number) {
 }
 
 async function readLogbook(
-  file: LogbookFile,
+  file: ReadableFile,
   {now, chunkBytes = CHUNK_BYTES, pause}: ReadOptions,
   onProgress: (bytesRead: number) => void,
 ) {
@@ -76,7 +72,10 @@ async function readLogbook(
 }
 
 /** Reads each file whole or not at all; an unreadable one stops no other. */
-export async function readLogbooks(files: LogbookFile[], options: ReadOptions) {
+export async function readLogbooks(
+  files: ReadableFile[],
+  options: ReadOptions,
+) {
   const logbooks: Logbook[] = [];
   const failed: FailedFile[] = [];
   const totalBytes = files.reduce((sum, file) => sum + file.size, 0);

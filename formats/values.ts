@@ -39,7 +39,7 @@ export function measure(text?: string) {
 export const names = (text?: string) =>
   (text ?? '')
     .split(/[,;]/)
-    .map(name => name.trim())
+    .map(name => name.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
 
 /** Programs without a position write 0/0. */

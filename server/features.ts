@@ -1,5 +1,6 @@
 import {accountsFeature} from './accounts';
 import type {Feature} from './context';
+import {exportFeature} from './export';
 import {limitsFeature} from './limits';
 import {syncFeature} from './sync';
 
@@ -7,4 +8,5 @@ export const FEATURES: Feature[] = [
   limitsFeature,
   accountsFeature,
   syncFeature,
+  exportFeature,
 ];

@@ -1,6 +1,8 @@
 /* eslint-env jest */
 // Doubles for the native libraries that component tests cannot load.
 
+require('./fileDoubles');
+
 // Reanimated itself stays real: its own mock hangs `userEvent`.
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),

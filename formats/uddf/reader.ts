@@ -122,7 +122,7 @@ function readDive(
     notKept.add('computerData');
   }
   return {
-    draft: {values, summary},
+    draft: {values, summary, meansZero: definitions.isOurs},
     links: linksOf(dive),
     gearLinks: all(dive, 'equipmentused').flatMap(linksOf),
     tankData: all(dive, 'tankdata').map(tank =>

@@ -17,7 +17,7 @@ export interface ExportSource {
   ownerName?: string;
   /** By site id, for dives at a catalogue site that have no mark of their own. */
   sitePositions?: ReadonlyMap<string, Position>;
-  /** The packed samples of these dives, by profile id. */
+  /** The packed samples of these dives, by dive id. */
   loadProfiles(dives: Dive[]): Promise<ReadonlyMap<string, string>>;
   now: number;
 }
@@ -25,10 +25,9 @@ export interface ExportSource {
 export interface ExportSink {
   write(text: string): Promise<void>;
   pause?: Pause;
-  onProgress?(divesWritten: number): void;
 }
 
-export class MissingProfile extends Error {
+class MissingProfile extends Error {
   constructor(dive: Dive) {
     super(`the profile of dive ${dive.diveNumber} is not available`);
   }
@@ -79,7 +78,7 @@ async function writeDives(
     const batch = dives.slice(i, i + DIVES_PER_BATCH);
     const profiles = await source.loadProfiles(batch);
     for (const dive of batch) {
-      const packed = dive.profile && profiles.get(dive.profile.id);
+      const packed = dive.profile && profiles.get(dive.id);
       if (dive.profile && !packed) {
         throw new MissingProfile(dive);
       }
@@ -93,7 +92,6 @@ async function writeDives(
       if (text.length >= WRITE_LENGTH) {
         await sink.write(text);
         text = '';
-        sink.onProgress?.(written);
       }
       await sink.pause?.();
     }

@@ -2,19 +2,17 @@ import {closeSync, openSync, readSync, statSync} from 'node:fs';
 import {open} from 'node:fs/promises';
 import {parseArgs} from 'node:util';
 import {SKIP_REASONS} from '../../formats/failure';
-import type {
-  DiveWithProfile,
-  Logbook,
-  LogbookFile,
-} from '../../formats/logbook';
+import type {DiveWithProfile, Logbook} from '../../formats/logbook';
 import {planImport, resolveImport} from '../../formats/plan';
 import {readLogbooks} from '../../formats/read';
 import {writeUddf} from '../../formats/uddf/writer';
 import type {Dive} from '../../models/dive';
 import {unpackSamples} from '../../models/dive/profile';
+import type {ReadableFile} from '../../models/files';
 import {gearName, type Gear} from '../../models/gear';
 
 const USAGE = 'usage: dive-log-social convert FILE... --to json|uddf [-o OUT]';
+const CHUNK_BYTES = 98_304;
 const WRITE_LENGTH = 128_000;
 
 type Write = (text: string) => Promise<void>;
@@ -32,7 +30,7 @@ interface Conversion {
 }
 
 /** A path that cannot be opened fails when read, like any unreadable file. */
-function fileAt(path: string): LogbookFile {
+function fileAt(path: string): ReadableFile {
   let size = 1;
   try {
     size = statSync(path).size;
@@ -92,7 +90,7 @@ async function writeJson(conversion: Conversion, write: Write) {
 
 async function writeAsUddf({dives, gear}: Conversion, write: Write) {
   const profiles = new Map(
-    dives.map(({dive, packed}) => [dive.profile?.id ?? '', packed ?? '']),
+    dives.map(({dive, packed}) => [dive.id, packed ?? '']),
   );
   await writeUddf(
     {
@@ -148,7 +146,10 @@ export async function convert(args: string[]): Promise<number> {
     return 2;
   }
   const {paths, format, output} = request;
-  const read = await readLogbooks(paths.map(fileAt), {now: Date.now()});
+  const read = await readLogbooks(paths.map(fileAt), {
+    now: Date.now(),
+    chunkBytes: CHUNK_BYTES,
+  });
   const plan = await planImport(read.logbooks, {dives: [], gear: []});
   const conversion: Conversion = {
     dives: (await resolveImport(plan, new Map(), [])).dives,
