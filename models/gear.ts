@@ -48,3 +48,21 @@ export const isInUse = (gear: Gear) => !gear.retired && !gear.removed;
 
 export const isServiceDue = (serviceDueOn: string, today: string) =>
   serviceDueOn <= today;
+
+/** By type, then by name. */
+export const sortedGear = (items: Gear[]) =>
+  [...items].sort(
+    (a, b) =>
+      GEAR_TYPES.indexOf(a.type) - GEAR_TYPES.indexOf(b.type) ||
+      gearName(a).localeCompare(gearName(b)),
+  );
+
+export function diveCountsByGear(dives: {gearIds: string[]}[]) {
+  const counts = new Map<string, number>();
+  for (const {gearIds} of dives) {
+    for (const id of gearIds) {
+      counts.set(id, (counts.get(id) ?? 0) + 1);
+    }
+  }
+  return counts;
+}

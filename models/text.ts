@@ -34,3 +34,11 @@ export function foldText(value: string) {
         .replace(/[ßæœøđðłıþ]/g, letter => UNDECOMPOSED[letter] ?? letter)
     : lower;
 }
+
+/** A form's values without the fields that were left blank. */
+export const withoutBlanks = (values: object) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([, value]) =>
+      typeof value === 'string' ? value.trim() !== '' : value !== undefined,
+    ),
+  );

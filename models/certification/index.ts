@@ -9,7 +9,8 @@ export type Agency = (typeof AGENCIES)[number];
 
 export const certificationFields = z.object({
   ...syncedFields,
-  agency: z.enum(AGENCIES),
+  // Text first, so that no choice reads "required" rather than "not valid".
+  agency: z.string().pipe(z.enum(AGENCIES)),
   level: requiredText(100),
   certNumber: requiredText(50).optional(),
   issuedOn: daySchema,
