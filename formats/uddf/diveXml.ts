@@ -21,16 +21,26 @@ function zone(offsetMin?: number) {
   return (offsetMin < 0 ? '-' : '+') + clock.slice(11, 16);
 }
 
+// V8 keeps the text of each number in a template for long, which at millions of
+// samples is 100 MB. JSON formats a whole list without that.
+const digitsOf = (values: number[]) =>
+  JSON.stringify(values).slice(1, -1).split(',');
+
+const toKelvin = (tempC: number) =>
+  Math.round((tempC + ZERO_CELSIUS_K) * 100) / 100;
+
 /** Only numbers and one id of ours, so plain text is safe, and far quicker. */
 function samplesXml(packed: string, startingMix?: string) {
-  const waypoints = unpackSamples(packed).map(({tSec, depthM, tempC}, i) => {
+  const samples = unpackSamples(packed);
+  const depths = digitsOf(samples.map(sample => sample.depthM));
+  const waypoints = samples.map(({tSec, tempC}, i) => {
     const mix =
       i === 0 && startingMix ? `<switchmix ref="${startingMix}"/>` : '';
     const temperature =
       tempC === undefined
         ? ''
-        : `<temperature>${Math.round((tempC + ZERO_CELSIUS_K) * 100) / 100}</temperature>`;
-    return `<waypoint><depth>${depthM}</depth><divetime>${tSec}</divetime>${mix}${temperature}</waypoint>\n`;
+        : `<temperature>${toKelvin(tempC)}</temperature>`;
+    return `<waypoint><depth>${depths[i]}</depth><divetime>${tSec}</divetime>${mix}${temperature}</waypoint>\n`;
   });
   return waypoints.length ? `<samples>\n${waypoints.join('')}</samples>\n` : '';
 }

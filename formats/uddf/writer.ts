@@ -9,7 +9,7 @@ import {GENERATOR_NAME} from './vocabulary';
 
 const DIVES_PER_BATCH = 50;
 const DEFINITIONS_PER_WRITE = 200;
-const WRITE_LENGTH = 128_000;
+const WRITE_LENGTH = 30_000;
 
 export interface ExportSource {
   dives: readonly Dive[];

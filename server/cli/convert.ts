@@ -1,5 +1,4 @@
-import {closeSync, openSync, readSync, statSync} from 'node:fs';
-import {open} from 'node:fs/promises';
+import {closeSync, openSync, readSync, statSync, writeFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 import {SKIP_REASONS} from '../../formats/failure';
 import type {DiveWithProfile, Logbook} from '../../formats/logbook';
@@ -13,7 +12,7 @@ import {gearName, type Gear} from '../../models/gear';
 
 const USAGE = 'usage: dive-log-social convert FILE... --to json|uddf [-o OUT]';
 const CHUNK_BYTES = 98_304;
-const WRITE_LENGTH = 128_000;
+const WRITE_LENGTH = 30_000;
 
 type Write = (text: string) => Promise<void>;
 
@@ -119,8 +118,10 @@ async function writeTo(
         ),
     );
   }
-  const file = await open(path, 'w');
-  await fill(text => file.writeFile(text)).finally(() => file.close());
+  const descriptor = openSync(path, 'w');
+  await fill(async text => writeFileSync(descriptor, text)).finally(() =>
+    closeSync(descriptor),
+  );
 }
 
 function parse(args: string[]) {
