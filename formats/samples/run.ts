@@ -12,6 +12,9 @@ const MAX_TIME_SEC = 7 * 24 * 3600;
 const MIN_DEPTH_M = -3;
 const MIN_TEMP_C = -50;
 const MAX_TEMP_C = 70;
+// On Hermes a global or an import is looked up at each use, for each sample.
+const NO_TEMP = NaN;
+const DEEPEST_M = MAX_DEPTH_M;
 
 export interface PressureSpan {
   startBar: number;
@@ -41,13 +44,13 @@ export class SampleRun implements SampleColumns {
       tSec >= 0 &&
       tSec <= MAX_TIME_SEC &&
       depthM >= MIN_DEPTH_M &&
-      depthM <= MAX_DEPTH_M
+      depthM <= DEEPEST_M
     ) {
       const index = this.length++;
       this.tSec[index] = tSec;
       this.depthM[index] = depthM > 0 ? depthM : 0;
       this.tempC[index] =
-        tempC >= MIN_TEMP_C && tempC <= MAX_TEMP_C ? tempC : NaN;
+        tempC >= MIN_TEMP_C && tempC <= MAX_TEMP_C ? tempC : NO_TEMP;
     } else {
       this.lostSamples = true;
     }
@@ -86,14 +89,18 @@ export function summarise(run?: SampleRun) {
   let lastSec = 0;
   let deepestM = 0;
   let coldestC = Infinity;
-  for (let i = 0; i < tSec.length; i++) {
+  for (let i = 0, {length} = tSec; i < length; i++) {
     if (tSec[i]! < lastSec) {
       inOrder = false;
     } else {
       lastSec = tSec[i]!;
     }
-    deepestM = depthM[i]! > deepestM ? depthM[i]! : deepestM;
-    coldestC = tempC[i]! < coldestC ? tempC[i]! : coldestC;
+    if (depthM[i]! > deepestM) {
+      deepestM = depthM[i]!;
+    }
+    if (tempC[i]! < coldestC) {
+      coldestC = tempC[i]!;
+    }
   }
   const indexes = (columns: SampleColumns) => columns.tSec.map((_, i) => i);
   let columns = inOrder

@@ -54,8 +54,6 @@ export function readWaypoint({children}: Element, run: SampleRun) {
 }
 
 // Anchored and never lazy: a searching pattern is 50 times slower on Hermes.
-const PLAIN =
-  /\s*<waypoint>\s*<depth>([\d.]+)<\/depth>\s*<divetime>([\d.]+)<\/divetime>\s*(?:<temperature>([\d.]+)<\/temperature>\s*)?<\/waypoint>/y;
 const OPEN = /\s*<(?:\w+:)?waypoint>/y;
 const CLOSE = /\s*<\/(?:\w+:)?waypoint>/y;
 const CHILD =
@@ -83,16 +81,36 @@ function scanChildren(text: string, from: number, run: SampleRun) {
   return CLOSE.lastIndex;
 }
 
+const PLAIN = String.raw`\s*<waypoint>\s*<depth>([\d.]+)</depth>\s*<divetime>([\d.]+)</divetime>\s*(?:<temperature>([\d.]+)</temperature>\s*)?</waypoint>`;
+/** Starting a match costs Hermes as much as a waypoint, so several go at once. */
+const PLAIN_PATTERNS = [8, 1].map(
+  count => new RegExp(PLAIN.repeat(count), 'y'),
+);
+
+function scanPlain(
+  pattern: RegExp,
+  text: string,
+  from: number,
+  run: SampleRun,
+) {
+  const zeroCelsius = ZERO_CELSIUS_K;
+  let at = (pattern.lastIndex = from);
+  for (let found; (found = pattern.exec(text)); at = pattern.lastIndex) {
+    for (let i = 1, {length} = found; i < length; i += 3) {
+      run.add(+found[i + 1]!, +found[i]!, +found[i + 2]! - zeroCelsius);
+    }
+  }
+  return at;
+}
+
 /**
  * The fast path for waypoints, which are nearly all of a file. It stops at the
  * first that is unusual in any way, and leaves that one to the parser.
  */
 export function scanWaypoints(text: string, from: number, run: SampleRun) {
   for (let at = from; ;) {
-    PLAIN.lastIndex = at;
-    for (let found; (found = PLAIN.exec(text)); at = PLAIN.lastIndex) {
-      run.add(+found[2]!, +found[1]!, +found[3]! - ZERO_CELSIUS_K);
-    }
+    at = scanPlain(PLAIN_PATTERNS[0]!, text, at, run);
+    at = scanPlain(PLAIN_PATTERNS[1]!, text, at, run);
     const end = scanChildren(text, at, run);
     if (!end) {
       return at;

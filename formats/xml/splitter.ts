@@ -34,6 +34,8 @@ const TAG =
 const DECLARATION_END = /[>[]/g;
 const LONGEST_OPENER = '<![CDATA['.length;
 const INCOMPLETE = -1;
+/** Left for the next chunk, so that a sample is not met half arrived. */
+const MARGIN = 600;
 
 /**
  * Cuts a stream of XML into records without ever holding the document, and
@@ -54,10 +56,10 @@ export class Splitter {
     this.dialectOf = dialectOf;
   }
 
-  push(chunk: string) {
+  push(chunk: string, margin = MARGIN) {
     const text = (this.text += chunk);
     let at = text.indexOf('<');
-    while (at >= 0) {
+    while (at >= 0 && at < text.length - margin) {
       const end = this.readMarkup(at);
       if (end === INCOMPLETE) {
         break;
@@ -73,6 +75,7 @@ export class Splitter {
   }
 
   end() {
+    this.push('', 0);
     if (this.open.length || (this.text && !this.dialect)) {
       throw new UnreadableFile('truncated');
     }

@@ -40,10 +40,10 @@ const columnsOf = (samples: Sample[]): SampleColumns => ({
 function differences(values: number[], scale: number) {
   const steps: (number | null)[] = [];
   let last = 0;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0, {length} = values; i < length; i++) {
     const value = values[i]! * scale;
-    if (value >= -Infinity) {
-      // Rounds without a call, which matters on Hermes.
+    // No call and no global here: on Hermes each costs more than the rest.
+    if (value >= 0 || value < 0) {
       const whole = (value + (value < 0 ? -0.5 : 0.5)) | 0;
       steps[i] = whole - last;
       last = whole;
@@ -103,9 +103,9 @@ function outlineOf({tSec, depthM}: SampleColumns) {
   const span = Math.max(1, tSec[tSec.length - 1] ?? 0);
   const stepsPerSecond = (OUTLINE_POINTS - 1) / span;
   const deepestInStep = new Array<number>(OUTLINE_POINTS).fill(-1);
-  for (let i = 0; i < tSec.length; i++) {
+  for (let i = 0, {length} = tSec; i < length; i++) {
     const step = (tSec[i]! * stepsPerSecond + 0.5) | 0;
-    if (depthM[i]! > (deepestInStep[step] ?? Infinity)) {
+    if (depthM[i]! > deepestInStep[step]!) {
       deepestInStep[step] = depthM[i]!;
     }
   }
