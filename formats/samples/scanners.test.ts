@@ -76,8 +76,16 @@ const sample = fc.constantFrom("'", '"').chain(quote => {
   ]).map(attributes => `<sample${attributes} />`);
 });
 
+const plainWaypoint = fc
+  .tuple(plain, plain, fc.constantFrom('', '<temperature>290.5</temperature>'))
+  .map(
+    ([depth, time, more]) =>
+      `\n<waypoint><depth>${depth}</depth><divetime>${time}</divetime>${more}</waypoint>`,
+  );
+
 test.each([
   ['UDDF', uddfReader, waypoint],
+  ['plain UDDF', uddfReader, plainWaypoint],
   ['Subsurface', subsurfaceReader, sample],
   [
     'Divelogs',
@@ -88,16 +96,23 @@ test.each([
   const reader = create(new Collector(emptyLogbook(''), 0));
   let scannedCount = 0;
   fc.assert(
-    fc.property(fc.array(arbitrary), samples => {
+    fc.property(fc.array(arbitrary, {maxLength: 30, size: 'max'}), samples => {
       const scanned = new SampleRun();
       const parsed = new SampleRun();
+      const text = samples.join('');
+      let start = 0;
+      let scannedTo = 0;
       for (const xml of samples) {
         reader.readSample(parseElement(xml), parsed);
-        if (reader.scanSamples(xml, 0, scanned) === xml.length) {
+        if (scannedTo <= start) {
+          scannedTo = reader.scanSamples(text, start, scanned);
+        }
+        if (scannedTo > start) {
           scannedCount++;
         } else {
           reader.readSample(parseElement(xml), scanned);
         }
+        start += xml.length;
       }
       expect(scanned).toEqual(parsed);
     }),
