@@ -1,5 +1,6 @@
 import type {FastifyBaseLogger} from 'fastify';
 import type {RecordTypeName} from '../models/sync/recordTypes';
+import type {TargetType} from '../models/target';
 import type {Clock} from '../models/time';
 import type {Tokens} from './accounts/tokens';
 import type {Config} from './config';
@@ -7,6 +8,7 @@ import type {Db} from './db';
 import type {Router} from './http/router';
 import type {Mailer} from './mail';
 import type {Realtime} from './realtime';
+import type {TargetKind} from './targets';
 
 /** Everything that a feature may use. */
 export interface Context {
@@ -47,11 +49,25 @@ export interface ChangedRecord {
   after?: Record<string, unknown>;
 }
 
+/** `diverId` blocked `otherId` or listed them as a buddy, or undid that. */
+export interface RelationChange {
+  kind: 'block' | 'buddy';
+  diverId: string;
+  otherId: string;
+  on: boolean;
+}
+
 export interface Feature {
   /** Adds routes and socket handlers. Operator commands do not call it. */
   serve?(context: Context, router: Router): void | Promise<void>;
   jobs?: Job[];
   commands?: OperatorCommand[];
+  targets?: Partial<Record<TargetType, TargetKind>>;
+  /** After the commit, for taking live access away at once. */
+  afterRelationChanged?(
+    context: Context,
+    change: RelationChange,
+  ): Promise<void>;
   /** After an address was confirmed or a profile was saved. */
   afterAccountChanged?(context: Context, accountId: string): Promise<void>;
   /** After synced records were committed. */

@@ -13,7 +13,9 @@ export const readGroups = (db: Db, ownerId: string) =>
     .select({
       id: buddyGroups.id,
       name: buddyGroups.name,
-      memberLinkIds: sql<string[]>`array_remove(array_agg(${linkId}::text), null)`,
+      memberLinkIds: sql<
+        string[]
+      >`array_remove(array_agg(${linkId}::text), null)`,
     })
     .from(buddyGroups)
     .leftJoin(buddyGroupMembers, eq(groupId, buddyGroups.id))
@@ -25,7 +27,9 @@ async function saveGroup(tx: Db, ownerId: string, group: api.BuddyGroup) {
   const {id, name, memberLinkIds} = group;
   const isOwn = eq(buddyGroups.ownerId, ownerId);
   const limit = api.MAX_GROUPS;
-  if ((await tx.$count(buddyGroups, and(isOwn, ne(buddyGroups.id, id)))) >= limit) {
+  if (
+    (await tx.$count(buddyGroups, and(isOwn, ne(buddyGroups.id, id)))) >= limit
+  ) {
     throw new Refusal(409, 'tooMany', `At most ${limit} groups.`, {limit});
   }
   const [saved] = await tx
@@ -42,7 +46,10 @@ async function saveGroup(tx: Db, ownerId: string, group: api.BuddyGroup) {
       .select({groupId: sql`${id}::uuid`.as('group_id'), linkId: buddyLinks.id})
       .from(buddyLinks)
       .where(
-        and(eq(buddyLinks.ownerId, ownerId), inArray(buddyLinks.id, memberLinkIds)),
+        and(
+          eq(buddyLinks.ownerId, ownerId),
+          inArray(buddyLinks.id, memberLinkIds),
+        ),
       ),
   );
 }
@@ -56,7 +63,9 @@ export function serveGroups({db}: Context, router: Router) {
   router.diver(api.deleteBuddyGroup, async ({input, diverId}) => {
     await db
       .delete(buddyGroups)
-      .where(and(eq(buddyGroups.id, input.id), eq(buddyGroups.ownerId, diverId)));
+      .where(
+        and(eq(buddyGroups.id, input.id), eq(buddyGroups.ownerId, diverId)),
+      );
     return {};
   });
 }

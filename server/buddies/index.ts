@@ -13,7 +13,9 @@ export const buddiesFeature: Feature = {
     if (kind === 'block' && on) {
       await db
         .delete(buddyLinks)
-        .where(isPair([buddyLinks.ownerId, buddyLinks.buddyId], diverId, otherId));
+        .where(
+          isPair([buddyLinks.ownerId, buddyLinks.buddyId], diverId, otherId),
+        );
       await db
         .delete(diveShares)
         .where(isPair([diveShares.fromId, diveShares.toId], diverId, otherId));

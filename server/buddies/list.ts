@@ -102,7 +102,12 @@ export function serveBuddyList(context: Context, router: Router) {
       .returning();
     const otherId = link?.buddyId;
     if (otherId) {
-      await announceRelation(context, {kind: 'buddy', diverId, otherId, on: false});
+      await announceRelation(context, {
+        kind: 'buddy',
+        diverId,
+        otherId,
+        on: false,
+      });
     }
     return {};
   });

@@ -21,7 +21,11 @@ const quote = (value: unknown) =>
 async function listReports({db}: Context, [option]: string[]) {
   const reporters = alias(profiles, 'reporters');
   const rows = await db
-    .select({report: reports, author: profiles.handle, reporter: reporters.handle})
+    .select({
+      report: reports,
+      author: profiles.handle,
+      reporter: reporters.handle,
+    })
     .from(reports)
     .leftJoin(profiles, eq(profiles.id, reports.authorId))
     .leftJoin(reporters, eq(reporters.id, reports.reporterId))
@@ -77,7 +81,10 @@ async function removeContent(context: Context, [type, id]: string[]) {
 const setSuspended =
   (isSuspended: boolean) =>
   async ({db, now, realtime}: Context, [handle = '']: string[]) => {
-    const holder = db.select({id: profiles.id}).from(profiles).where(hasHandle(handle));
+    const holder = db
+      .select({id: profiles.id})
+      .from(profiles)
+      .where(hasHandle(handle));
     const [account] = await db
       .update(accounts)
       .set({suspendedAt: isSuspended ? new Date(now()) : null})
@@ -91,9 +98,34 @@ const setSuspended =
   };
 
 export const moderationCommands: OperatorCommand[] = [
-  {name: 'reports list', usage: '[--all]', summary: 'Show open reports with their snapshots', run: listReports},
-  {name: 'reports close', usage: 'NUMBER', summary: 'Close a report and leave its content', run: closeReport},
-  {name: 'content remove', usage: 'TYPE ID', summary: 'Remove reported content and close its reports', run: removeContent},
-  {name: 'accounts suspend', usage: 'HANDLE', summary: 'Shut a diver out of all but their own logbook and export', run: setSuspended(true)},
-  {name: 'accounts reinstate', usage: 'HANDLE', summary: 'End a suspension', run: setSuspended(false)},
+  {
+    name: 'reports list',
+    usage: '[--all]',
+    summary: 'Show open reports with their snapshots',
+    run: listReports,
+  },
+  {
+    name: 'reports close',
+    usage: 'NUMBER',
+    summary: 'Close a report and leave its content',
+    run: closeReport,
+  },
+  {
+    name: 'content remove',
+    usage: 'TYPE ID',
+    summary: 'Remove reported content and close its reports',
+    run: removeContent,
+  },
+  {
+    name: 'accounts suspend',
+    usage: 'HANDLE',
+    summary: 'Shut a diver out of all but their own logbook and export',
+    run: setSuspended(true),
+  },
+  {
+    name: 'accounts reinstate',
+    usage: 'HANDLE',
+    summary: 'End a suspension',
+    run: setSuspended(false),
+  },
 ];

@@ -29,14 +29,23 @@ export const notificationsFeature: Feature = {
 
     router.diver(api.listNotifications, async ({input, diverId}) => {
       const after = readCursor(input.cursor, position);
-      const isOlder = after && sql`(${updatedAt}, ${id}) < (${after[0]}, ${after[1]})`;
+      const isOlder =
+        after && sql`(${updatedAt}, ${id}) < (${after[0]}, ${after[1]})`;
       const rows = await newest(db, diverId, PAGE_SIZE + 1, isOlder);
-      const {items, next} = toPage(rows, PAGE_SIZE, row => [row.updatedAt, row.id]);
+      const {items, next} = toPage(rows, PAGE_SIZE, row => [
+        row.updatedAt,
+        row.id,
+      ]);
       return {items: await present(context, diverId, items), next};
     });
 
     router.diver(api.countUnreadNotifications, async ({diverId}) => {
-      const rows = await newest(db, diverId, api.MAX_UNREAD_COUNTED, eq(isRead, false));
+      const rows = await newest(
+        db,
+        diverId,
+        api.MAX_UNREAD_COUNTED,
+        eq(isRead, false),
+      );
       return {count: (await present(context, diverId, rows)).length};
     });
 
@@ -61,7 +70,9 @@ export const notificationsFeature: Feature = {
       name: 'forget old notifications',
       everyMs: DAY,
       async run({db, now}) {
-        await db.delete(notifications).where(lt(updatedAt, new Date(now() - LIFETIME)));
+        await db
+          .delete(notifications)
+          .where(lt(updatedAt, new Date(now() - LIFETIME)));
       },
     },
   ],

@@ -8,7 +8,7 @@ import {MINUTE} from '../../models/time';
 import type {Context} from '../context';
 import type {Db} from '../db';
 import {databaseCause} from '../db/errors';
-import {blockedWith} from '../people/blocks';
+import {blockedIds} from '../people/blocks';
 import {diverRoom} from '../realtime';
 import {findTargets} from '../targets';
 import {present} from './present';
@@ -31,7 +31,12 @@ export interface Occasion {
   emoji?: string;
 }
 
-async function record(tx: Db, recipientId: string, occasion: Occasion, now: Date) {
+async function record(
+  tx: Db,
+  recipientId: string,
+  occasion: Occasion,
+  now: Date,
+) {
   const {kind, about, actorId, emoji} = occasion;
   const groupKey = `${kind}:${occasion.group ?? targetKey(about)}`;
   const [group] = await tx
@@ -57,7 +62,9 @@ async function record(tx: Db, recipientId: string, occasion: Occasion, now: Date
     return undefined;
   }
   const isQuiet =
-    !isRead && !!alertedAt && now.getTime() - alertedAt.getTime() < QUIET_PERIOD;
+    !isRead &&
+    !!alertedAt &&
+    now.getTime() - alertedAt.getTime() < QUIET_PERIOD;
   const rows = await tx
     .update(notifications)
     .set({isRead: false, updatedAt: now, alertedAt: isQuiet ? alertedAt : now})
@@ -66,13 +73,19 @@ async function record(tx: Db, recipientId: string, occasion: Occasion, now: Date
   return {rows, isQuiet};
 }
 
-async function notifyOne(context: Context, diverId: string, occasion: Occasion) {
+async function notifyOne(
+  context: Context,
+  diverId: string,
+  occasion: Occasion,
+) {
   const {type, id} = occasion.at ?? occasion.about;
   if (!(await findTargets(context, diverId, type, [id])).length) {
     return;
   }
   const now = new Date(context.now());
-  const news = await context.db.transaction(tx => record(tx, diverId, occasion, now));
+  const news = await context.db.transaction(tx =>
+    record(tx, diverId, occasion, now),
+  );
   const [notification] = news ? await present(context, diverId, news.rows) : [];
   if (news && notification) {
     context.realtime.emit(diverRoom(diverId), notificationNew, {
@@ -91,7 +104,7 @@ export async function notify(context: Context, occasion: Occasion) {
   recipients.delete(occasion.actorId);
   try {
     if (recipients.size) {
-      const blocked = await blockedWith(context.db, occasion.actorId);
+      const blocked = await blockedIds(context.db, occasion.actorId);
       blocked.forEach(id => recipients.delete(id));
     }
     for (const recipientId of recipients) {

@@ -29,13 +29,19 @@ const latestActs = ({db}: Context, viewerId: string, rows: Row[]) =>
     .selectDistinctOn([acts.notificationId], {
       act: acts,
       actor: diverColumns,
-      actorCount: sql`count(*) over (partition by ${acts.notificationId})`.mapWith(Number),
+      actorCount:
+        sql`count(*) over (partition by ${acts.notificationId})`.mapWith(
+          Number,
+        ),
     })
     .from(acts)
     .innerJoin(profiles, eq(profiles.id, acts.actorId))
     .where(
       and(
-        inArray(acts.notificationId, rows.map(({id}) => id)),
+        inArray(
+          acts.notificationId,
+          rows.map(({id}) => id),
+        ),
         notBlocked(viewerId, acts.actorId),
       ),
     )

@@ -12,8 +12,7 @@ export const isPair = (
   [first, second]: [PgColumn, PgColumn],
   a: DiverRef,
   b: DiverRef,
-) =>
-  or(and(eq(first, a), eq(second, b)), and(eq(first, b), eq(second, a)));
+) => or(and(eq(first, a), eq(second, b)), and(eq(first, b), eq(second, a)));
 
 const blockBetween = (a: DiverRef, b: DiverRef) =>
   isPair([blocks.blockerId, blocks.blockedId], a, b);
@@ -25,17 +24,24 @@ export const notBlocked = (a: DiverRef, b: DiverRef) =>
 export const isBlocked = async (db: Db, a: string, b: string) =>
   (await db.$count(blocks, blockBetween(a, b))) > 0;
 
-/** Everyone the diver has blocked or was blocked by. */
-export async function blockedWith(db: Db, diverId: string) {
+const involves = (diver: DiverRef) =>
+  or(eq(blocks.blockerId, diver), eq(blocks.blockedId, diver));
+
+const otherThan = (diver: DiverRef) =>
+  sql<string>`case when ${eq(blocks.blockerId, diver)} then ${blocks.blockedId} else ${blocks.blockerId} end`;
+
+/** A subquery of everyone the diver has blocked or was blocked by. */
+export const blockedWith = (diver: DiverRef) =>
+  sql`(select ${otherThan(diver)} from ${blocks} where ${involves(diver)})`;
+
+export async function blockedIds(db: Db, diverId: string) {
   const rows = await db
-    .select()
+    .select({id: otherThan(diverId)})
     .from(blocks)
-    .where(or(eq(blocks.blockerId, diverId), eq(blocks.blockedId, diverId)));
-  return rows.map(({blockerId, blockedId}) =>
-    blockerId === diverId ? blockedId : blockerId,
-  );
+    .where(involves(diverId));
+  return rows.map(({id}) => id);
 }
 
 /** The rooms to leave out when broadcasting what the diver did. */
 export const blockedRooms = async (db: Db, diverId: string) =>
-  (await blockedWith(db, diverId)).map(diverRoom);
+  (await blockedIds(db, diverId)).map(diverRoom);

@@ -98,7 +98,11 @@ export async function readPublicProfile(
 
 export const diverTarget: TargetKind = {
   async find(db, viewerId, ids) {
-    const found = await reachableDivers(db, viewerId, inArray(profiles.id, ids));
+    const found = await reachableDivers(
+      db,
+      viewerId,
+      inArray(profiles.id, ids),
+    );
     return found.map(diver => ({
       id: diver.id,
       authorId: diver.id,

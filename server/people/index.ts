@@ -25,7 +25,10 @@ function serveFollows(context: Context, router: Router) {
       await db
         .delete(diverFollows)
         .where(
-          and(eq(diverFollows.followerId, diverId), eq(diverFollows.diverId, id)),
+          and(
+            eq(diverFollows.followerId, diverId),
+            eq(diverFollows.diverId, id),
+          ),
         );
       return {};
     }
@@ -79,7 +82,12 @@ function serveBlocks(context: Context, router: Router) {
   router.diver(api.setBlock, async ({input: {id, on}, diverId}) => {
     refuseSelf(diverId, id);
     if (await (on ? block : unblock)(diverId, id)) {
-      await announceRelation(context, {kind: 'block', diverId, otherId: id, on});
+      await announceRelation(context, {
+        kind: 'block',
+        diverId,
+        otherId: id,
+        on,
+      });
     }
     return {};
   });

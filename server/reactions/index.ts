@@ -19,19 +19,37 @@ import {publishReaction, storeReaction, type Write} from './write';
 const CHANGES = rateLimit('reactions', 120, MINUTE);
 const PAGE_SIZE = 50;
 
-async function react(context: Context, diverId: string, change: api.ReactionChange) {
+async function react(
+  context: Context,
+  diverId: string,
+  change: api.ReactionChange,
+) {
   const {target, on} = change;
   const emoji = qualify(change.emoji);
   await spend(context, CHANGES, diverId);
   const {authorId} = await requireTarget(context, diverId, target);
-  const summaryOf = await readReactions(context.db, diverId, target.type, [target.id]);
+  const summaryOf = await readReactions(context.db, diverId, target.type, [
+    target.id,
+  ]);
   const before = summaryOf(target.id);
   if (isMine(before.chips, emoji) === on) {
     return before;
   }
-  const event = await publishReaction(context, {target, emoji, on, diverId, authorId});
+  const event = await publishReaction(context, {
+    target,
+    emoji,
+    on,
+    diverId,
+    authorId,
+  });
   if (on && authorId) {
-    await notify(context, {kind: 'reaction', to: [authorId], actorId: diverId, about: target, emoji});
+    await notify(context, {
+      kind: 'reaction',
+      to: [authorId],
+      actorId: diverId,
+      about: target,
+      emoji,
+    });
   }
   return applyReaction(before, event, diverId);
 }
@@ -44,8 +62,12 @@ const takingBack = (row: typeof reactions.$inferSelect): Write => ({
 
 export const reactionsFeature: Feature = {
   serve(context, router) {
-    context.realtime.handle(api.addReaction, ({input, diverId}) => react(context, diverId, input));
-    router.diver(api.setReaction, ({input, diverId}) => react(context, diverId, input));
+    context.realtime.handle(api.addReaction, ({input, diverId}) =>
+      react(context, diverId, input),
+    );
+    router.diver(api.setReaction, ({input, diverId}) =>
+      react(context, diverId, input),
+    );
 
     router.diver(api.listReactors, async ({input, diverId}) => {
       await requireTarget(context, diverId, input);

@@ -44,7 +44,11 @@ export async function readReactions(
 }
 
 /** For targets that are gone for good. */
-export async function clearReactions(tx: Db, type: ReactableType, ids: string[]) {
+export async function clearReactions(
+  tx: Db,
+  type: ReactableType,
+  ids: string[],
+) {
   await tx.delete(tallies).where(isOn(tallies, type, ids));
   await tx.delete(reactions).where(isOn(reactions, type, ids));
 }

@@ -20,16 +20,27 @@ export interface Write extends ReactionChange {
 }
 
 const tooManyReactions = (limit: number) =>
-  new Refusal(409, 'tooManyReactions', `At most ${limit} different reactions.`, {limit});
+  new Refusal(
+    409,
+    'tooManyReactions',
+    `At most ${limit} different reactions.`,
+    {limit},
+  );
 
 /** Locks the tally, which puts all changes to one target in one order. */
-export async function storeReaction(tx: Db, write: Write): Promise<ReactionEvent> {
+export async function storeReaction(
+  tx: Db,
+  write: Write,
+): Promise<ReactionEvent> {
   const {target, diverId, authorId, emoji, on} = write;
   const key = {targetType: target.type, targetId: target.id};
   const [tally] = await tx
     .insert(tallies)
     .values({...key, version: 0, counts: []})
-    .onConflictDoUpdate({target: [tallies.targetType, tallies.targetId], set: key})
+    .onConflictDoUpdate({
+      target: [tallies.targetType, tallies.targetId],
+      set: key,
+    })
     .returning();
   const version = tally!.version + 1;
   const isOwn = and(
@@ -46,7 +57,9 @@ export async function storeReaction(tx: Db, write: Write): Promise<ReactionEvent
         .delete(reactions)
         .where(and(isOwn, eq(reactions.emoji, emoji)))
         .returning();
-  const counts = changed.length ? recount(tally!.counts, emoji, on) : tally!.counts;
+  const counts = changed.length
+    ? recount(tally!.counts, emoji, on)
+    : tally!.counts;
   if (counts.length > MAX_EMOJI_PER_TARGET) {
     throw tooManyReactions(MAX_EMOJI_PER_TARGET);
   }
@@ -68,7 +81,11 @@ export async function publishReaction(context: Context, write: Write) {
   const {target, diverId} = write;
   const blocked = await blockedRooms(context.db, diverId);
   const {audience, event} = await context.db.transaction(async tx => ({
-    audience: await kindOf(context, target.type)?.onReaction?.(context, tx, target.id),
+    audience: await kindOf(context, target.type)?.onReaction?.(
+      context,
+      tx,
+      target.id,
+    ),
     event: await storeReaction(tx, write),
   }));
   const {rooms = [], except = [], position} = audience ?? {};
