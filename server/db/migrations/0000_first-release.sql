@@ -184,6 +184,35 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_pk" PRIMARY KEY("target_type","target_id","diver_id","emoji")
 );
 --> statement-breakpoint
+CREATE TABLE "site_revisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "site_revisions_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"country" text NOT NULL,
+	"type" text NOT NULL,
+	"evidence" text NOT NULL,
+	"approximate" boolean NOT NULL,
+	"min_depth_m" double precision,
+	"max_depth_m" double precision,
+	"description" text NOT NULL,
+	"source" text NOT NULL,
+	"source_ref" text NOT NULL,
+	"credit" text NOT NULL,
+	"licence" text NOT NULL,
+	"removed" boolean NOT NULL,
+	"created_by_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sites_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
 CREATE TABLE "attachments" (
 	"record_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -236,6 +265,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_accounts_id_fk" FOREIGN K
 ALTER TABLE "diver_follows" ADD CONSTRAINT "diver_follows_follower_id_accounts_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diver_follows" ADD CONSTRAINT "diver_follows_diver_id_accounts_id_fk" FOREIGN KEY ("diver_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_diver_id_accounts_id_fk" FOREIGN KEY ("diver_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_id_accounts_id_fk" FOREIGN KEY ("created_by_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_record_id_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -263,6 +293,8 @@ CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("bloc
 CREATE INDEX "diver_follows_diver_id_index" ON "diver_follows" USING btree ("diver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reactions_target_type_target_id_version_index" ON "reactions" USING btree ("target_type","target_id","version");--> statement-breakpoint
 CREATE INDEX "reactions_diver_id_author_id_index" ON "reactions" USING btree ("diver_id","author_id");--> statement-breakpoint
+CREATE INDEX "sites_lat_index" ON "sites" USING btree ("lat");--> statement-breakpoint
+CREATE INDEX "sites_created_by_id_index" ON "sites" USING btree ("created_by_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_id_version_index" ON "records" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "records_to_purge" ON "records" USING btree ("stored_at") WHERE deleted and data is not null;--> statement-breakpoint
 CREATE INDEX "dives_by_owner" ON "records" USING btree ("owner_id","start_at","id") WHERE visibility is not null;--> statement-breakpoint
