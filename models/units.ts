@@ -47,3 +47,6 @@ export const UNITS: Record<UnitSystem, Record<Quantity, Unit>> = {
 /** Adding 0 turns a rounded -0 into 0. */
 export const roundTo = (value: number, decimals: number) =>
   Number(value.toFixed(decimals)) + 0;
+
+export const unitSystemFor = (locale: string): UnitSystem =>
+  /-US\b/.test(locale) ? 'imperial' : 'metric';

@@ -1,5 +1,13 @@
 import type {ScreenTable} from '../navigation/screenTable';
+import {EditProfileScreen} from './EditProfileScreen';
+import {SettingsScreen} from './SettingsScreen';
 
-export type AccountParams = {};
+export type AccountParams = {
+  Settings: undefined;
+  EditProfile: undefined;
+};
 
-export const accountScreens: ScreenTable<AccountParams> = {};
+export const accountScreens: ScreenTable<AccountParams> = {
+  Settings: {path: 'settings', screen: () => SettingsScreen},
+  EditProfile: {path: 'settings/profile', screen: () => EditProfileScreen},
+};

@@ -35,7 +35,7 @@ export function PagedList<Page, Item>(props: Props<Page, Item>) {
       data={query.data?.pages.flatMap(itemsOf)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshing={refreshing && !query.isPaused}
+      refreshing={refreshing}
       onRefresh={refresh}
       onEndReached={loadMore}
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}

@@ -1,12 +1,10 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {Refusal} from '../../models/api/refusal';
+import {Unreachable} from '../../services/api/errors';
 import {ErrorState, LoadingState, OfflineState} from './States';
 
-type Query<Data> = Pick<
-  UseQueryResult<Data, unknown>,
-  'data' | 'error' | 'isPaused'
-> & {
+type Query<Data> = Pick<UseQueryResult<Data, unknown>, 'data' | 'error'> & {
   refetch(): unknown;
 };
 
@@ -27,7 +25,7 @@ export function QueryView<Data>({query, children}: Props<Data>) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isPaused) {
+  if (query.error instanceof Unreachable && query.error.reason === 'offline') {
     return <OfflineState />;
   }
   return query.error ? (

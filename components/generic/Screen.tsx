@@ -6,7 +6,7 @@ import {themedStyles} from '../../stylesheets';
 import {Header, type HeaderProps} from './Header';
 
 // On Android the window itself makes room for the keyboard.
-const KEYBOARD_BEHAVIOR = Platform.OS === 'ios' ? 'padding' : undefined;
+export const KEYBOARD_BEHAVIOR = Platform.OS === 'ios' ? 'padding' : undefined;
 
 interface Props extends HeaderProps {
   children?: ReactNode;

@@ -1,6 +1,7 @@
 import type {ParseKeys} from 'i18next';
 import {Refusal} from '../../models/api/refusal';
 import type {Problem} from '../../models/problem';
+import {Unreachable} from '../../services/api/errors';
 import {i18next} from '../../translation';
 
 /** A problem's sentence, or its English message when the code is a newer one. */
@@ -21,5 +22,7 @@ export function describeError(error: unknown) {
       code === 'invalidInput' && first ? first : error.body,
     );
   }
-  return i18next.t('problems.unknown');
+  return i18next.t(
+    `problems.${error instanceof Unreachable ? error.reason : 'unknown'}`,
+  );
 }

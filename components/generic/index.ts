@@ -29,3 +29,14 @@ export {Tappable} from './Tappable';
 export {Text} from './Text';
 export {useDebounced} from './useDebounced';
 export {useFormat} from './useFormat';
+export {OfflineBanner} from './OfflineBanner';
+export {RecordsGate} from './RecordsGate';
+export {SyncPill} from './SyncPill';
+export {
+  useAccount,
+  useOnline,
+  useRecord,
+  useRecords,
+  useSyncState,
+  useWorkspace,
+} from './workspace';

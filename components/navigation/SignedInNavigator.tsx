@@ -6,6 +6,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
@@ -23,6 +24,8 @@ const Tabs = createBottomTabNavigator();
 
 // Each screen draws its own header, which is then the same in a browser.
 const NO_HEADER = {headerShown: false};
+// The edge alone goes back, which leaves sideways swipes to the screens.
+const IN_TAB = {...NO_HEADER, fullScreenGestureEnabled: false};
 const SLIDE_UP = {animation: 'slide_from_bottom'} as const;
 const DOCUMENT_TITLE = {
   formatter: (options?: {title?: string}) =>
@@ -50,7 +53,7 @@ const sharedScreens = SCREENS.filter(
 
 const tabScreens = TABS.map(first => {
   const TabStack = () => (
-    <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+    <Stack.Navigator screenOptions={IN_TAB} screenLayout={guarded}>
       {stackScreen(first)}
       {sharedScreens}
     </Stack.Navigator>
@@ -65,12 +68,21 @@ const TabNavigator = () => (
   </Tabs.Navigator>
 );
 
+// The address that started the app is followed once, not again by the next
+// diver who signs in.
+let startState: InitialState | undefined;
+const forgetStartAddress = () => {
+  startState = {routes: [{name: TABS_ROUTE}]};
+};
+
 export function SignedInNavigator() {
   const {dark} = useTheme();
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={startState}
+      onReady={forgetStartAddress}
       theme={dark ? DarkTheme : DefaultTheme}
       documentTitle={DOCUMENT_TITLE}
       onUnhandledAction={rerouteAction}>

@@ -22,7 +22,7 @@ interface Props<Values, Schema extends z.ZodType> extends Omit<
 export function Form<Values extends object, Schema extends z.ZodType>(
   props: Props<Values, Schema>,
 ) {
-  const {schema, onSubmit, ...formik} = props;
+  const {schema, onSubmit, children, ...formik} = props;
   return (
     <Formik<Values>
       validate={validateWith(schema)}
@@ -36,8 +36,10 @@ export function Form<Values extends object, Schema extends z.ZodType>(
         } catch (error) {
           showFailure(error, values, form);
         }
-      }}
-    />
+      }}>
+      {/* Formik itself takes only one child. */}
+      {typeof children === 'function' ? children : <>{children}</>}
+    </Formik>
   );
 }
 

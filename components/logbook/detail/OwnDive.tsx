@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import type {Dive} from '../../../models/dive';
+import {positionOf, surfaceIntervalSec} from '../../../models/logbook/order';
+import {Notice} from '../../generic';
+import {useDives} from '../useDives';
+import {useSamples} from '../useSamples';
+import {DiveBody} from './DiveBody';
+import {DiveNotices} from './DiveNotices';
+
+/** One of the diver's own dives, with all that only its owner sees. */
+export function OwnDive({dive}: {dive: Dive}) {
+  const {t} = useTranslation();
+  const {dives} = useDives();
+  const samples = useSamples(dive);
+  const earlier = dives[positionOf(dives, dive) + 1];
+  return (
+    <>
+      <DiveNotices dive={dive} />
+      <DiveBody
+        dive={dive}
+        samples={samples.data}
+        surfaceIntervalSec={earlier && surfaceIntervalSec(earlier, dive)}>
+        {samples.isError && (
+          <Notice icon="offline" message={t('logbook.profile.unavailable')} />
+        )}
+      </DiveBody>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../generic';
+import {NumberField} from '../../generic/form';
+import {Section, useDiveForm} from './Section';
+
+export function EquipmentSection() {
+  const {t} = useTranslation();
+  const unit = useFormat().units.weight.symbol;
+  const {weightKg} = useDiveForm().values;
+  return (
+    <Section
+      title={t('logbook.editor.equipment')}
+      icon="mask"
+      fields={['weightKg', 'gearIds']}
+      summary={[weightKg && `${weightKg} ${unit}`]}>
+      <NumberField
+        name="weightKg"
+        label={t('logbook.fields.weight')}
+        unit={unit}
+      />
+    </Section>
+  );
+}

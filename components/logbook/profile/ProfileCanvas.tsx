@@ -1,0 +1,1 @@
+export {SkiaProfile as ProfileCanvas} from './SkiaProfile';

@@ -1,0 +1,13 @@
+import type {ParseKeys} from 'i18next';
+import type {IconName} from '../../assets/icons';
+import type {ScreenName, ScreenParams} from '../navigation';
+
+type PlainScreen = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never;
+}[ScreenName];
+
+/** The rows of the Profile tab, in order. */
+export const PROFILE_LINKS = [
+  {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
+  {screen: 'Settings', icon: 'settings', title: 'account.settings.title'},
+] as const satisfies {screen: PlainScreen; icon: IconName; title: ParseKeys}[];

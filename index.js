@@ -1,0 +1,9 @@
+// uuid needs this polyfill before it is imported.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+import {startCrashReports} from './platform/crashReports';
+
+startCrashReports();
+AppRegistry.registerComponent(name, () => App);
