@@ -27,6 +27,8 @@ const offlineStart = VitePWA({
       'assets/*.{js,css}',
       'assets/canvaskit*.wasm',
     ],
+    // Text recognition is large, and fetched only by those who scan a card.
+    globIgnores: ['assets/tesseract-core*', 'assets/worker.min*'],
     maximumFileSizeToCacheInBytes: 10 * MEBIBYTE,
     navigateFallbackDenylist: [/^\/(api|health|socket\.io)\b/],
   },

@@ -9,5 +9,6 @@ type PlainScreen = {
 /** The rows of the Profile tab, in order. */
 export const PROFILE_LINKS = [
   {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
+  {screen: 'Gear', icon: 'mask', title: 'gear.title'},
   {screen: 'Settings', icon: 'settings', title: 'account.settings.title'},
 ] as const satisfies {screen: PlainScreen; icon: IconName; title: ParseKeys}[];

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import type {Dive} from '../../../models/dive';
-import {Refusal} from '../../../models/api/refusal';
 import {
   dismissLostText,
   restoreLostText,
@@ -10,37 +9,22 @@ import {
   Notice,
   Stack,
   attempt,
-  describeError,
   useSyncState,
   useWorkspace,
 } from '../../generic';
+import {RefusalNotice} from '../../generic/RefusalNotice';
 
 /** What sync has to say about a dive: a refusal, or text that another edit replaced. */
 export function DiveNotices({dive}: {dive: Dive}) {
   const {t} = useTranslation();
   const workspace = useWorkspace();
-  const dives = workspace.records.of('dive');
-  const refusal =
-    useSyncState('dive', dive.id) === 'refused' && dives.refusal(dive.id);
-  if (!refusal && !dive.lostText?.length) {
+  const refused = useSyncState('dive', dive.id) === 'refused';
+  if (!refused && !dive.lostText?.length) {
     return null;
   }
   return (
     <Stack padded>
-      {refusal && (
-        <Notice
-          tone="danger"
-          title={t('logbook.sync.refusedTitle')}
-          message={t('logbook.sync.refusedMessage', {
-            reason: describeError(Refusal.from(refusal)),
-          })}>
-          <Button
-            kind="plain"
-            label={t('common.retry')}
-            onPress={() => attempt(() => dives.retry(dive.id))}
-          />
-        </Notice>
-      )}
+      <RefusalNotice type="dive" id={dive.id} />
       {dive.lostText?.map((lost, index) => (
         <Notice
           key={index}

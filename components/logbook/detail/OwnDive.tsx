@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Dive} from '../../../models/dive';
 import {positionOf, surfaceIntervalSec} from '../../../models/logbook/order';
+import {DiveGear} from '../../gear/DiveGear';
 import {Notice} from '../../generic';
 import {useDives} from '../useDives';
 import {useSamples} from '../useSamples';
@@ -20,6 +21,7 @@ export function OwnDive({dive}: {dive: Dive}) {
         dive={dive}
         samples={samples.data}
         surfaceIntervalSec={earlier && surfaceIntervalSec(earlier, dive)}>
+        <DiveGear gearIds={dive.gearIds} />
         {samples.isError && (
           <Notice icon="offline" message={t('logbook.profile.unavailable')} />
         )}
