@@ -37,7 +37,7 @@ export const logbook = {
     now: 'Sync now',
     pending: 'Not synced yet',
     refused: 'Not accepted',
-    refusedTitle: 'The server did not accept this dive',
+    refusedTitle: 'The server did not accept this',
     refusedMessage: '{{reason}} It stays on this device. Edit it to try again.',
     refusedCount_one: '{{count, number}} dive was not accepted by the server.',
     refusedCount_other:
