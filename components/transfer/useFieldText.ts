@@ -17,7 +17,7 @@ export function useFieldText() {
   ) => (value === undefined ? '' : as(value));
   const tank = ({volumeL, o2Pct, hePct, startBar, endBar}: Tank) =>
     [
-      shown(volumeL, litres => `${format.number(litres, 1)} L`),
+      shown(volumeL, litres => t('logbook.tank.litres', {volume: format.number(litres, 1)})),
       shown(o2Pct, percent => `O₂ ${format.number(percent)}%`),
       shown(hePct, percent => `He ${format.number(percent)}%`),
       shown(startBar, format.pressure),
@@ -48,8 +48,9 @@ export function useFieldText() {
       case 'rating':
         return '★'.repeat(dive[field] ?? 0);
       case 'current':
+        return shown(dive[field], value => t(`logbook.current.${value}`));
       case 'entry':
-        return shown(dive[field], value => t(`transfer.values.${value}`));
+        return shown(dive[field], value => t(`logbook.entry.${value}`));
       case 'tanks':
         return tanksOf(dive).map(tank).join('\n');
       case 'buddyNames':

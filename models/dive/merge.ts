@@ -110,7 +110,9 @@ export function mergeDives<Kept extends DiveDetails>(
 ): Kept {
   const filled: Partial<Record<keyof Dive, unknown>> = {};
   for (const group of FILLED_TOGETHER) {
-    if (group.every(field => isEmpty(kept[field]))) {
+    // A dive at a catalogue site already has a position.
+    const isPlaced = group[0] === 'lat' && kept.siteId !== undefined;
+    if (!isPlaced && group.every(field => isEmpty(kept[field]))) {
       for (const field of group) {
         if (!isEmpty(incoming[field])) {
           filled[field] = incoming[field];

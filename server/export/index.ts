@@ -9,7 +9,7 @@ import {exportLogbook} from '../../models/api/export';
 import {Refusal} from '../../models/api/refusal';
 import {readAccount} from '../accounts/queries';
 import type {Feature} from '../context';
-import {readLogbook, readProfiles} from './queries';
+import {readLogbook, readProfiles, readSitePositions} from './queries';
 
 /** Writes no faster than the client reads, and stops when it leaves. */
 function streamOf(source: ExportSource) {
@@ -42,6 +42,7 @@ export const exportFeature: Feature = {
             `The server lacks ${missingProfiles} dive profiles. Sync the device that holds them, or add withoutMissingProfiles=true.`,
           );
         }
+        const sitePositions = await readSitePositions(db, diverId);
         const account = await readAccount(db, diverId);
         const name = exportFileName(new Date(now()).toISOString().slice(0, 10));
         reply
@@ -51,6 +52,7 @@ export const exportFeature: Feature = {
         return streamOf({
           dives,
           gear,
+          sitePositions,
           ownerName: account.profile?.displayName,
           loadProfiles: batch => readProfiles(db, diverId, batch),
           now: now(),

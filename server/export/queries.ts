@@ -2,6 +2,7 @@ import {and, eq, inArray, not, sql} from 'drizzle-orm';
 import type {Dive} from '../../models/dive';
 import type {Gear} from '../../models/gear';
 import type {Db} from '../db';
+import {sites} from '../sites/tables';
 import {readAttachments} from '../sync/queries';
 import {attachments, records} from '../sync/tables';
 
@@ -46,4 +47,16 @@ export async function readProfiles(db: Db, ownerId: string, dives: Dive[]) {
   );
   const contents = await readAttachments(db, ownerId, wanted);
   return new Map(wanted.map(({recordId}, i) => [recordId, contents[i] ?? '']));
+}
+
+export async function readSitePositions(db: Db, ownerId: string) {
+  const visited = db
+    .select({id: sql`(${records.data} ->> 'siteId')::uuid`})
+    .from(records)
+    .where(eq(records.ownerId, ownerId));
+  const rows = await db
+    .select({id: sites.id, lat: sites.lat, lng: sites.lng})
+    .from(sites)
+    .where(inArray(sites.id, visited));
+  return new Map(rows.map(site => [site.id, site]));
 }

@@ -4,6 +4,7 @@ import type {OutgoingFile} from '../../models/files';
 import {localDay} from '../../models/time';
 import type {Workspace} from '../workspace';
 import {byPercent, createPause} from './pacing';
+import {sitePositionsOf} from './sitePositions';
 import {untilCaughtUp} from './untilCaughtUp';
 
 export type ExportStep = 'syncing' | 'fetching' | 'writing';
@@ -74,6 +75,7 @@ export async function exportDives(
   onProgress?.('syncing', 0);
   const isUpToDate = await untilCaughtUp(workspace, signal);
   const {dives, gear} = chosen(workspace, diveIds);
+  const {sitePositions, mayLackSome} = await sitePositionsOf(workspace, dives);
   const lacking = await fetchProfiles(workspace, dives, request);
   await pause();
   if (lacking.size && !request.withoutMissingProfiles) {
@@ -95,6 +97,7 @@ export async function exportDives(
         ),
         gear,
         ownerName,
+        sitePositions,
         now,
         loadProfiles: batch =>
           workspace.attachments.readStored(batch.map(dive => dive.id)),
@@ -119,6 +122,7 @@ export async function exportDives(
       bytes,
       diveCount: divesInFile,
       profilesLeftOut: lacking.size,
+      mayLackPositions: mayLackSome,
       mayLackRecentDives: !diveIds && !isUpToDate,
     };
   } catch (error) {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {addSite} from '../../models/api/sites';
 import {unpackSamples} from '../../models/dive/profile';
 import {openDevice} from '../../testing/device';
 import {SAMPLES, aDive, pushDive} from '../../testing/dives';
@@ -209,6 +210,23 @@ describe('export', () => {
     download.mockRestore();
     const {file} = await exportDives(workspace, memoryFile());
     expect((await read(file.text)).dives[0].samples).toEqual(SAMPLES);
+  });
+
+  test('gives a catalogue site its position, on the device and from the server', async () => {
+    const diver = await server.createDiver();
+    const site = {id: randomUUID(), name: 'Export Reef', lat: 28.5, lng: 34.5};
+    await diver.api.call(addSite, {...site, country: 'EG', type: 'reef'});
+    const {id} = await pushDive(diver.api, {siteId: site.id});
+    const {workspace, importAll, dives} = await open(diver);
+    const {file} = await exportDives(workspace, memoryFile());
+    const response = await fetch(`${server.url}/api/export`, {
+      headers: {authorization: `Bearer ${diver.credentials.accessToken()}`},
+    });
+    for (const text of [file.text, await response.text()]) {
+      expect((await read(text)).dives).toMatchObject([{siteId: site.id, lat: 28.5, lng: 34.5}]);
+    }
+    await importAll(file.text);
+    expect(dives.get(id).lat).toBeUndefined();
   });
 
   test('leaves no file when the disk fills or the diver cancels', async () => {
