@@ -11,6 +11,7 @@ import {
   useWorkspace,
 } from '../../generic';
 import {useAppNavigation} from '../../navigation';
+import {exportListAction} from '../../transfer/exportListAction';
 import {useDives, useFilteredDives} from '../useDives';
 import {DiveList} from './DiveList';
 import {LogbookEmpty} from './LogbookEmpty';
@@ -49,6 +50,18 @@ export function LogbookScreen() {
         label: t('logbook.renumber.title'),
         onPress: () => setRenumbering(true),
       },
+      {
+        icon: 'download',
+        label: t('transfer.import.title'),
+        onPress: () => navigation.navigate('Import'),
+      },
+      search
+        ? shown.length > 0 && exportListAction(shown)
+        : {
+            icon: 'share',
+            label: t('transfer.export.title'),
+            onPress: () => navigation.push('Export'),
+          },
     ]);
 
   return (
