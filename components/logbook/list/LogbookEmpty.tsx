@@ -23,6 +23,12 @@ export function LogbookEmpty() {
         label={t('logbook.empty.first')}
         onPress={() => navigation.navigate('DiveEditor')}
       />
+      <Button
+        kind="secondary"
+        icon="download"
+        label={t('logbook.empty.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
     </EmptyState>
   );
 }
