@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {totalsOf} from '../../../models/logbook/totals';
 import {RecordsGate, Screen} from '../../generic';
 import type {ScreenProps} from '../../navigation';
+import {exportListAction} from '../../transfer/exportListAction';
 import {DiveList} from '../list/DiveList';
 import {NoMatch} from '../list/NoMatch';
 import {useFilteredDives} from '../useDives';
@@ -14,6 +15,7 @@ export function GroupScreen({route}: ScreenProps<'DiveGroup'>) {
   const dives = useFilteredDives({facet, value});
   return (
     <Screen
+      actions={dives.length > 0 ? [exportListAction(dives)] : []}
       title={
         dives.length > 0 ? nameOf(facet, value) : t('logbook.browse.title')
       }>
