@@ -35,6 +35,11 @@ export function useDiveActions(dive: Dive): SheetAction[] {
       onPress: () => navigation.navigate('DiveEditor', {likeId: id}),
     },
     {
+      icon: 'file',
+      label: t('transfer.export.oneDive'),
+      onPress: () => navigation.push('Export', {diveId: id}),
+    },
+    {
       icon: 'delete',
       label: t('logbook.detail.delete'),
       danger: true,
