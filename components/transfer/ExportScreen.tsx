@@ -95,7 +95,8 @@ function Ready({result}: {result: ExportResult}) {
         />
       )}
       {result.mayLackPositions && (
-<Notice tone="warning" message={t('transfer.export.noPositions')} />)}
+        <Notice tone="warning" message={t('transfer.export.noPositions')} />
+      )}
       {profilesLeftOut > 0 && (
         <Notice
           tone="warning"

@@ -17,7 +17,9 @@ export function useFieldText() {
   ) => (value === undefined ? '' : as(value));
   const tank = ({volumeL, o2Pct, hePct, startBar, endBar}: Tank) =>
     [
-      shown(volumeL, litres => t('logbook.tank.litres', {volume: format.number(litres, 1)})),
+      shown(volumeL, litres =>
+        t('logbook.tank.litres', {volume: format.number(litres, 1)}),
+      ),
       shown(o2Pct, percent => `O₂ ${format.number(percent)}%`),
       shown(hePct, percent => `He ${format.number(percent)}%`),
       shown(startBar, format.pressure),

@@ -5,7 +5,9 @@ import type {Workspace} from '../workspace';
 /** The catalogue's positions for the dives that have no mark of their own. */
 export async function sitePositionsOf(workspace: Workspace, dives: Dive[]) {
   const ids = [
-    ...new Set(dives.flatMap(({siteId, lat}) => (lat === undefined && siteId) || [])),
+    ...new Set(
+      dives.flatMap(({siteId, lat}) => (lat === undefined && siteId) || []),
+    ),
   ];
   const catalogue = catalogueOf(workspace);
   if (ids.length) {
@@ -18,6 +20,7 @@ export async function sitePositionsOf(workspace: Workspace, dives: Dive[]) {
   return {
     sitePositions: new Map(sites.map(site => [site.id, site])),
     /** A site may also be absent because it was removed, which is no loss. */
-    mayLackSome: sites.length < ids.length && !catalogue.state.getState().complete,
+    mayLackSome:
+      sites.length < ids.length && !catalogue.state.getState().complete,
   };
 }

@@ -223,7 +223,9 @@ describe('export', () => {
       headers: {authorization: `Bearer ${diver.credentials.accessToken()}`},
     });
     for (const text of [file.text, await response.text()]) {
-      expect((await read(text)).dives).toMatchObject([{siteId: site.id, lat: 28.5, lng: 34.5}]);
+      expect((await read(text)).dives).toMatchObject([
+        {siteId: site.id, lat: 28.5, lng: 34.5},
+      ]);
     }
     await importAll(file.text);
     expect(dives.get(id).lat).toBeUndefined();

@@ -16,8 +16,10 @@ export const transfer = {
     duplicates_one: '{{count, number}} duplicate',
     duplicates_other: '{{count, number}} duplicates',
     counts: '{{new}}, {{duplicates}}',
-    countsConflicting_one: '{{new}}, {{duplicates}} ({{count, number}} conflicting)',
-    countsConflicting_other: '{{new}}, {{duplicates}} ({{count, number}} conflicting)',
+    countsConflicting_one:
+      '{{new}}, {{duplicates}} ({{count, number}} conflicting)',
+    countsConflicting_other:
+      '{{new}}, {{duplicates}} ({{count, number}} conflicting)',
     newGear_one: '{{count, number}} item joins your gear list.',
     newGear_other: '{{count, number}} items join your gear list.',
     private: 'Imported dives are private.',
@@ -165,10 +167,12 @@ export const transfer = {
       'No file was written. Go online and try again, or export those dives without their profiles.',
     without: 'Export without them',
     leftOut_one: '{{count, number}} dive is in the file without its profile.',
-    leftOut_other: '{{count, number}} dives are in the file without their profiles.',
+    leftOut_other:
+      '{{count, number}} dives are in the file without their profiles.',
     behind:
       'The server could not be reached, so dives logged on other devices since the last sync are not in the file.',
-    noPositions: 'The site catalogue is not on this device yet, so some sites are in the file without coordinates.',
+    noPositions:
+      'The site catalogue is not on this device yet, so some sites are in the file without coordinates.',
     failed: 'No file was written',
     diskFull:
       'The file could not be stored. This device may be full: free some space and try again.',
