@@ -10,5 +10,7 @@ type PlainScreen = {
 export const PROFILE_LINKS = [
   {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
   {screen: 'Gear', icon: 'mask', title: 'gear.title'},
+  {screen: 'Import', icon: 'download', title: 'transfer.import.title'},
+  {screen: 'Export', icon: 'share', title: 'transfer.export.title'},
   {screen: 'Settings', icon: 'settings', title: 'account.settings.title'},
 ] as const satisfies {screen: PlainScreen; icon: IconName; title: ParseKeys}[];
