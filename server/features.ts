@@ -1,6 +1,8 @@
 import {accountsFeature} from './accounts';
 import {buddiesFeature} from './buddies';
+import {commentsFeature} from './comments';
 import type {Feature} from './context';
+import {divesFeature} from './dives';
 import {exportFeature} from './export';
 import {limitsFeature} from './limits';
 import {moderationFeature} from './moderation';
@@ -19,4 +21,6 @@ export const FEATURES: Feature[] = [
   reactionsFeature,
   moderationFeature,
   exportFeature,
+  divesFeature,
+  commentsFeature,
 ];

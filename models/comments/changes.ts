@@ -1,7 +1,14 @@
-import {listOf, type Comment, type CommentPage, type CommentState, type Thread} from '.';
+import {
+  listOf,
+  type Comment,
+  type CommentPage,
+  type CommentState,
+  type Thread,
+} from '.';
 import {NO_REACTIONS} from '../reaction';
 
-const findIn = (thread: Thread, id: string | null) => thread.comments.find(each => each.id === id);
+const findIn = (thread: Thread, id: string | null) =>
+  thread.comments.find(each => each.id === id);
 
 const putIn = ({comments}: Thread, comment: Comment) => [
   ...comments.filter(({id}) => id !== comment.id),
@@ -26,12 +33,19 @@ export function withChange(thread: Thread, changed: CommentState): Thread {
     ...thread,
     count: thread.count + Number(!!content) - Number(wasCounted),
     pins: tSec === null ? pins : [{id, tSec}, ...pins],
-    comments: putIn(thread, {reactions: known?.reactions ?? NO_REACTIONS, ...changed}),
+    comments: putIn(thread, {
+      reactions: known?.reactions ?? NO_REACTIONS,
+      ...changed,
+    }),
   };
 }
 
 /** Adds comments read later. `list` names the list that the page continues, if any. */
-export function withPage(thread: Thread, page: CommentPage, list?: string): Thread {
+export function withPage(
+  thread: Thread,
+  page: CommentPage,
+  list?: string,
+): Thread {
   const changed = page.comments.reduce(withChange, thread);
   const byId = new Map(changed.comments.map(each => [each.id, each]));
   for (const comment of page.comments) {
@@ -42,7 +56,11 @@ export function withPage(thread: Thread, page: CommentPage, list?: string): Thre
   // A list that was partly read before keeps its place.
   const earlier = {...page.earlier, ...thread.earlier};
   for (const comment of thread.comments) {
-    if (comment.content && comment.position <= thread.seq && !(listOf(comment) in thread.earlier)) {
+    if (
+      comment.content &&
+      comment.position <= thread.seq &&
+      !(listOf(comment) in thread.earlier)
+    ) {
       delete earlier[listOf(comment)];
     }
   }

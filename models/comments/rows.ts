@@ -1,11 +1,23 @@
-import {TOP_LEVEL, listOf, type Comment, type Thread, type ThreadTarget} from '.';
+import {
+  TOP_LEVEL,
+  listOf,
+  type Comment,
+  type Thread,
+  type ThreadTarget,
+} from '.';
 import type {Diver} from '../account';
 import type {RefusalBody} from '../api/contract';
 import {NO_REACTIONS} from '../reaction';
 
 /** What the diver did to a thread, as it waits in the outbox. */
 export type CommentAction = {target: ThreadTarget; id: string} & (
-  | {action: 'add'; text: string; replyToId?: string; parentId?: string; tSec?: number}
+  | {
+      action: 'add';
+      text: string;
+      replyToId?: string;
+      parentId?: string;
+      tSec?: number;
+    }
   | {action: 'edit'; text: string}
   | {action: 'delete'}
 );
@@ -31,7 +43,12 @@ const UNPLACED = Number.MAX_SAFE_INTEGER;
 export const isUnsent = (comment: Comment) => comment.position === UNPLACED;
 
 function withQueued(comments: Comment[], queue: QueuedAction[], author: Diver) {
-  const rows = new Map(comments.map((comment): [string, CommentRow] => [comment.id, {kind: 'comment', comment}]));
+  const rows = new Map(
+    comments.map((comment): [string, CommentRow] => [
+      comment.id,
+      {kind: 'comment', comment},
+    ]),
+  );
   for (const queued of queue) {
     const {payload, createdAt} = queued;
     const known = rows.get(payload.id)?.comment;
@@ -48,7 +65,10 @@ function withQueued(comments: Comment[], queue: QueuedAction[], author: Diver) {
         reactions: NO_REACTIONS,
       };
     } else if (payload.action === 'edit' && known?.content) {
-      comment = {...known, content: {...known.content, text: payload.text, edited: true}};
+      comment = {
+        ...known,
+        content: {...known.content, text: payload.text, edited: true},
+      };
     } else if (payload.action === 'delete' && known) {
       comment = queued.refusal ? known : {...known, content: null};
     }
@@ -69,7 +89,9 @@ export function threadRows(
   me: Diver,
 ) {
   const lists = new Map<string, CommentRow[]>();
-  const inOrder = withQueued(comments, queue, me).sort((a, b) => a.comment.position - b.comment.position);
+  const inOrder = withQueued(comments, queue, me).sort(
+    (a, b) => a.comment.position - b.comment.position,
+  );
   for (const row of inOrder) {
     const list = lists.get(listOf(row.comment)) ?? [];
     lists.set(listOf(row.comment), list);
@@ -88,9 +110,13 @@ export function threadRows(
     }
     // A comment that was opened by itself may lie beyond those not yet read.
     return [
-      ...members.filter(({comment}) => comment.position < before).flatMap(withReplies),
+      ...members
+        .filter(({comment}) => comment.position < before)
+        .flatMap(withReplies),
       {kind: 'earlier', list},
-      ...members.filter(({comment}) => comment.position >= before).flatMap(withReplies),
+      ...members
+        .filter(({comment}) => comment.position >= before)
+        .flatMap(withReplies),
     ];
   }
   return rowsOf(TOP_LEVEL);

@@ -21,7 +21,9 @@ export const threadRoom = (target: ThreadTarget, diverId?: string) =>
   THREAD_ROOM_PREFIX + threadIdOf(target) + (diverId ? `:${diverId}` : '');
 
 export const watchersIn = ({divers}: Audience, target: ThreadTarget) =>
-  divers === 'all' ? [threadRoom(target)] : divers.map(id => threadRoom(target, id));
+  divers === 'all'
+    ? [threadRoom(target)]
+    : divers.map(id => threadRoom(target, id));
 
 /** The rooms of a whole audience, whatever they have open. */
 export const diversIn = async (db: Db, {ownerId, divers}: Audience) => ({

@@ -28,12 +28,20 @@ export const purgeThreads: Job = {
 
 /** Empties a diver's comments; others' replies to them stay. */
 export async function emptyCommentsOf(tx: Db, authorId: string) {
-  const isTheirs = and(eq(comments.authorId, authorId), eq(comments.deleted, false));
+  const isTheirs = and(
+    eq(comments.authorId, authorId),
+    eq(comments.deleted, false),
+  );
   await tx
     .update(threads)
     .set({
       commentCount: sql`${threads.commentCount} - ${tx.$count(comments, and(isTheirs, eq(comments.threadId, threads.id)))}`,
     })
-    .where(inArray(threads.id, tx.select({id: comments.threadId}).from(comments).where(isTheirs)));
+    .where(
+      inArray(
+        threads.id,
+        tx.select({id: comments.threadId}).from(comments).where(isTheirs),
+      ),
+    );
   await tx.update(comments).set(EMPTIED).where(isTheirs);
 }

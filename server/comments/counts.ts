@@ -1,4 +1,14 @@
-import {and, eq, exists, gt, inArray, ne, not, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  inArray,
+  ne,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {threadIdOf, type ThreadTarget} from '../../models/comments';
 import type {Db} from '../db';
 import {hiddenAuthors, isShown} from './shown';
@@ -16,7 +26,10 @@ export const countFor = (db: Db, viewerId: string) =>
   )}`.mapWith(Number);
 
 export const readerIs = (diverId: string) =>
-  and(eq(threadReaders.threadId, threads.id), eq(threadReaders.diverId, diverId));
+  and(
+    eq(threadReaders.threadId, threads.id),
+    eq(threadReaders.diverId, diverId),
+  );
 
 /** Counts for dives or posts that the caller has found the viewer may see. */
 export async function commentCounts(
@@ -29,7 +42,12 @@ export async function commentCounts(
     .select({id: threads.targetId, count: countFor(db, viewerId)})
     .from(threads)
     .leftJoin(threadReaders, readerIs(viewerId))
-    .where(inArray(threads.id, ids.map(targetId => threadIdOf({targetType, targetId}))));
+    .where(
+      inArray(
+        threads.id,
+        ids.map(targetId => threadIdOf({targetType, targetId})),
+      ),
+    );
   const counts = new Map(rows.map(({id, count}) => [id, count]));
   return (id: string) => counts.get(id) ?? 0;
 }

@@ -23,15 +23,24 @@ export interface ThreadHost {
   /** Undefined once it is gone. */
   audience(db: Db, id: string): Promise<Audience | undefined>;
   /** The last moment that a comment can be pinned to, if it has any. */
-  lastMomentSec?(db: Db, viewerId: string, id: string): Promise<number | undefined>;
+  lastMomentSec?(
+    db: Db,
+    viewerId: string,
+    id: string,
+  ): Promise<number | undefined>;
 }
 
 export const HOSTS: Partial<Record<ThreadTarget['targetType'], ThreadHost>> = {
   dive: diveHost,
 };
 
-export async function findThread(db: Db, viewerId: string, {targetType, targetId}: ThreadTarget) {
-  const [hosted] = (await HOSTS[targetType]?.find(db, viewerId, [targetId])) ?? [];
+export async function findThread(
+  db: Db,
+  viewerId: string,
+  {targetType, targetId}: ThreadTarget,
+) {
+  const [hosted] =
+    (await HOSTS[targetType]?.find(db, viewerId, [targetId])) ?? [];
   const target = {targetType, targetId};
   return hosted && {...hosted, id: threadIdOf(target), target, viewerId};
 }
@@ -39,7 +48,11 @@ export async function findThread(db: Db, viewerId: string, {targetType, targetId
 /** A thread that its viewer was just found to be allowed to see. */
 export type OpenThread = NonNullable<Awaited<ReturnType<typeof findThread>>>;
 
-export async function openThread(db: Db, viewerId: string, target: ThreadTarget) {
+export async function openThread(
+  db: Db,
+  viewerId: string,
+  target: ThreadTarget,
+) {
   const thread = await findThread(db, viewerId, target);
   if (!thread) {
     throw notFound(target.targetType);

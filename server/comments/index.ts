@@ -13,7 +13,11 @@ import {threadReaders, threads} from './tables';
 import {commentTarget} from './target';
 import {addComment, deleteComment, editComment} from './write';
 
-const updateReader = (db: Db, thread: OpenThread, change: PgUpdateSetSource<typeof threadReaders>) =>
+const updateReader = (
+  db: Db,
+  thread: OpenThread,
+  change: PgUpdateSetSource<typeof threadReaders>,
+) =>
   db.transaction(async tx => {
     const reader = {threadId: thread.id, diverId: thread.viewerId};
     await lockThread(tx, thread);
@@ -21,7 +25,12 @@ const updateReader = (db: Db, thread: OpenThread, change: PgUpdateSetSource<type
     await tx
       .update(threadReaders)
       .set(change)
-      .where(and(eq(threadReaders.threadId, reader.threadId), eq(threadReaders.diverId, reader.diverId)));
+      .where(
+        and(
+          eq(threadReaders.threadId, reader.threadId),
+          eq(threadReaders.diverId, reader.diverId),
+        ),
+      );
   });
 
 export const commentsFeature: Feature = {
@@ -29,7 +38,9 @@ export const commentsFeature: Feature = {
     const {db} = context;
     serveWatching(context);
 
-    router.diver(api.getThread, async ({input, diverId}) => readThread(db, await openThread(db, diverId, input)));
+    router.diver(api.getThread, async ({input, diverId}) =>
+      readThread(db, await openThread(db, diverId, input)),
+    );
     router.diver(api.listComments, async ({input, diverId}) =>
       readPage(db, await openThread(db, diverId, input), input),
     );
@@ -37,20 +48,38 @@ export const commentsFeature: Feature = {
       readAround(db, await openThread(db, diverId, input), input.id),
     );
     router.diver(api.listThreadActivity, async ({input, diverId}) => ({
-      threads: await readActivity(db, diverId, and(eq(threads.targetType, input.targetType), gt(threads.commentCount, 0))),
+      threads: await readActivity(
+        db,
+        diverId,
+        and(
+          eq(threads.targetType, input.targetType),
+          gt(threads.commentCount, 0),
+        ),
+      ),
     }));
 
-    router.diver(api.addComment, ({input, diverId}) => addComment(context, diverId, input));
-    router.diver(api.editComment, ({input, diverId}) => editComment(context, diverId, input));
-    router.diver(api.deleteComment, ({input, diverId}) => deleteComment(context, diverId, input));
+    router.diver(api.addComment, ({input, diverId}) =>
+      addComment(context, diverId, input),
+    );
+    router.diver(api.editComment, ({input, diverId}) =>
+      editComment(context, diverId, input),
+    );
+    router.diver(api.deleteComment, ({input, diverId}) =>
+      deleteComment(context, diverId, input),
+    );
 
     router.diver(api.muteThread, async ({input, diverId}) => {
-      await updateReader(db, await openThread(db, diverId, input), {muted: input.muted});
+      await updateReader(db, await openThread(db, diverId, input), {
+        muted: input.muted,
+      });
       return {};
     });
     router.diver(api.markThreadRead, async ({input, diverId}) => {
       const thread = await openThread(db, diverId, input);
-      const latest = db.select({seq: threads.seq}).from(threads).where(eq(threads.id, thread.id));
+      const latest = db
+        .select({seq: threads.seq})
+        .from(threads)
+        .where(eq(threads.id, thread.id));
       await updateReader(db, thread, {
         readPosition: sql`greatest(${threadReaders.readPosition}, least(${input.position}, ${latest}))`,
       });
@@ -60,5 +89,6 @@ export const commentsFeature: Feature = {
   },
   targets: {comment: commentTarget},
   jobs: [purgeThreads],
-  beforeAccountDeleted: (_context, tx, accountId) => emptyCommentsOf(tx, accountId),
+  beforeAccountDeleted: (_context, tx, accountId) =>
+    emptyCommentsOf(tx, accountId),
 };

@@ -1,4 +1,15 @@
-import {and, desc, eq, exists, isNotNull, isNull, lt, or, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  isNotNull,
+  isNull,
+  lt,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {notFound} from '../../models/api/refusal';
 import {listOf, type CommentPage, type Thread} from '../../models/comments';
@@ -18,16 +29,27 @@ export const MAX_PINS = 50;
 const replies = alias(comments, 'replies');
 
 /** Newest first. A comment that is not shown gets no author. */
-const selectComments = (db: Db, thread: OpenThread, ...conditions: (SQL | undefined)[]) =>
+const selectComments = (
+  db: Db,
+  thread: OpenThread,
+  ...conditions: (SQL | undefined)[]
+) =>
   db
     .select({row: comments, author: diverColumns})
     .from(comments)
-    .leftJoin(profiles, and(eq(profiles.id, comments.authorId), isShown(thread, comments)))
+    .leftJoin(
+      profiles,
+      and(eq(profiles.id, comments.authorId), isShown(thread, comments)),
+    )
     .where(and(eq(comments.threadId, thread.id), ...conditions))
     .orderBy(desc(comments.position));
 type Selected = Awaited<ReturnType<typeof selectComments>>;
 
-const latestReplies = (db: Db, thread: OpenThread, parentId: typeof comments.id | SQL) =>
+const latestReplies = (
+  db: Db,
+  thread: OpenThread,
+  parentId: typeof comments.id | SQL,
+) =>
   db
     .select({id: replies.id})
     .from(replies)
@@ -62,10 +84,18 @@ function trim(rows: Selected, size: number) {
   return {rows: [...lists.values()].flat(), earlier};
 }
 
-async function pageWithReplies(db: Db, thread: OpenThread, {rows, earlier}: ReturnType<typeof trim>) {
+async function pageWithReplies(
+  db: Db,
+  thread: OpenThread,
+  {rows, earlier}: ReturnType<typeof trim>,
+) {
   const first = trim(await firstRepliesTo(db, thread, rows), FIRST_REPLIES);
-  const all = new Map([...rows, ...first.rows].map(each => [each.row.id, each]));
-  const reactionsOf = await readReactions(db, thread.viewerId, 'comment', [...all.keys()]);
+  const all = new Map(
+    [...rows, ...first.rows].map(each => [each.row.id, each]),
+  );
+  const reactionsOf = await readReactions(db, thread.viewerId, 'comment', [
+    ...all.keys(),
+  ]);
   return {
     comments: [...all.values()].map(({row, author}) => ({
       ...toCommentState(row, author),
@@ -87,25 +117,38 @@ export async function readPage(
     before === undefined ? undefined : lt(comments.position, before),
     parentId
       ? and(eq(comments.parentId, parentId), shown)
-      : and(isNull(comments.parentId), or(shown, exists(latestReplies(db, thread, comments.id)))),
+      : and(
+          isNull(comments.parentId),
+          or(shown, exists(latestReplies(db, thread, comments.id))),
+        ),
   ).limit(PAGE_SIZE + 1);
   return pageWithReplies(db, thread, trim(rows, PAGE_SIZE));
 }
 
-export async function readAround(db: Db, thread: OpenThread, id: string): Promise<CommentPage> {
+export async function readAround(
+  db: Db,
+  thread: OpenThread,
+  id: string,
+): Promise<CommentPage> {
   const [found] = await selectComments(db, thread, eq(comments.id, id));
   if (!found?.author) {
     throw notFound('comment');
   }
   const {parentId} = found.row;
-  const parents = parentId ? await selectComments(db, thread, eq(comments.id, parentId)) : [];
+  const parents = parentId
+    ? await selectComments(db, thread, eq(comments.id, parentId))
+    : [];
   return pageWithReplies(db, thread, {rows: [...parents, found], earlier: {}});
 }
 
 async function readWhole(db: Db, thread: OpenThread): Promise<Thread> {
   const {viewerId, target, closed, mayModerate} = thread;
   const [{seq = 0, count = 0, muted = false} = {}] = await db
-    .select({seq: threads.seq, count: countFor(db, viewerId), muted: threadReaders.muted})
+    .select({
+      seq: threads.seq,
+      count: countFor(db, viewerId),
+      muted: threadReaders.muted,
+    })
     .from(threads)
     .leftJoin(threadReaders, readerIs(viewerId))
     .where(eq(threads.id, thread.id));
@@ -113,13 +156,33 @@ async function readWhole(db: Db, thread: OpenThread): Promise<Thread> {
   const pins = await db
     .select({id: comments.id, tSec: sql<number>`${comments.tSec}`})
     .from(comments)
-    .where(and(eq(comments.threadId, thread.id), isNotNull(comments.tSec), isShown(thread, comments)))
+    .where(
+      and(
+        eq(comments.threadId, thread.id),
+        isNotNull(comments.tSec),
+        isShown(thread, comments),
+      ),
+    )
     .orderBy(desc(comments.position))
     .limit(MAX_PINS);
-  const reactionsOf = await readReactions(db, viewerId, target.targetType, [target.targetId]);
-  return {...page, seq, count, pins, closed, mayModerate, muted: !!muted, reactions: reactionsOf(target.targetId)};
+  const reactionsOf = await readReactions(db, viewerId, target.targetType, [
+    target.targetId,
+  ]);
+  return {
+    ...page,
+    seq,
+    count,
+    pins,
+    closed,
+    mayModerate,
+    muted: !!muted,
+    reactions: reactionsOf(target.targetId),
+  };
 }
 
 /** From one snapshot, so that `seq` says exactly which changes the rest includes. */
 export const readThread = (db: Db, thread: OpenThread) =>
-  db.transaction(tx => readWhole(tx, thread), {isolationLevel: 'repeatable read', accessMode: 'read only'});
+  db.transaction(tx => readWhole(tx, thread), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });

@@ -19,10 +19,14 @@ export const hiddenAuthors = (viewerId: string, ownerId: Owner): SQL =>
 export const isShown = (
   {viewerId, ownerId}: {viewerId: string; ownerId: Owner},
   comment: {deleted: Column; authorId: Column},
-) => sql<boolean>`(not ${comment.deleted} and ${comment.authorId} not in ${hiddenAuthors(viewerId, ownerId)})`;
+) =>
+  sql<boolean>`(not ${comment.deleted} and ${comment.authorId} not in ${hiddenAuthors(viewerId, ownerId)})`;
 
 /** Without an author, it is a placeholder. */
-export function toCommentState(row: CommentRow, author?: Diver | null): CommentState {
+export function toCommentState(
+  row: CommentRow,
+  author?: Diver | null,
+): CommentState {
   const {id, parentId, position, version, text, tSec, edited} = row;
   return {
     id,

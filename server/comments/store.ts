@@ -46,7 +46,10 @@ export async function lockThread(tx: Db, {id, target, ownerId}: OpenThread) {
 export async function nextSeq(tx: Db, threadId: string, added: -1 | 0 | 1) {
   const [thread] = await tx
     .update(threads)
-    .set({seq: sql`${threads.seq} + 1`, commentCount: sql`${threads.commentCount} + ${added}`})
+    .set({
+      seq: sql`${threads.seq} + 1`,
+      commentCount: sql`${threads.commentCount} + ${added}`,
+    })
     .where(eq(threads.id, threadId))
     .returning({seq: threads.seq});
   if (!thread) {
@@ -75,11 +78,22 @@ export async function changeComment(
 }
 
 /** For dives or posts that are gone for good. */
-export async function deleteThreads(tx: Db, targetType: ThreadTarget['targetType'], ids: string[]) {
+export async function deleteThreads(
+  tx: Db,
+  targetType: ThreadTarget['targetType'],
+  ids: string[],
+) {
   for (const targetId of ids) {
     const threadId = threadIdOf({targetType, targetId});
-    const removed = await tx.delete(comments).where(eq(comments.threadId, threadId)).returning({id: comments.id});
-    await clearReactions(tx, 'comment', removed.map(({id}) => id));
+    const removed = await tx
+      .delete(comments)
+      .where(eq(comments.threadId, threadId))
+      .returning({id: comments.id});
+    await clearReactions(
+      tx,
+      'comment',
+      removed.map(({id}) => id),
+    );
     await tx.delete(threads).where(eq(threads.id, threadId));
   }
 }

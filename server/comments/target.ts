@@ -21,12 +21,18 @@ async function existing(db: Db, id: string) {
 export const commentTarget: TargetKind = {
   async find(db, viewerId, ids) {
     const stored = await selectStored(db).where(
-      and(inArray(comments.id, ids), isShown({viewerId, ownerId: threads.ownerId}, comments)),
+      and(
+        inArray(comments.id, ids),
+        isShown({viewerId, ownerId: threads.ownerId}, comments),
+      ),
     );
     const paths = new Map<string, string>();
     for (const [type, host] of Object.entries(HOSTS)) {
-      const targetIds = stored.flatMap(({target}) => (target.targetType === type ? target.targetId : []));
-      const hosted = targetIds.length > 0 ? await host.find(db, viewerId, targetIds) : [];
+      const targetIds = stored.flatMap(({target}) =>
+        target.targetType === type ? target.targetId : [],
+      );
+      const hosted =
+        targetIds.length > 0 ? await host.find(db, viewerId, targetIds) : [];
       hosted.forEach(({id, path}) => paths.set(type + id, path));
     }
     return stored.flatMap(({row: {id, authorId, text}, target}) => {

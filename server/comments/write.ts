@@ -1,6 +1,11 @@
 import type {z} from 'zod';
 import * as api from '../../models/api/comments';
-import {Refusal, fieldRefusal, forbidden, notFound} from '../../models/api/refusal';
+import {
+  Refusal,
+  fieldRefusal,
+  forbidden,
+  notFound,
+} from '../../models/api/refusal';
 import {threadIdOf} from '../../models/comments';
 import {MINUTE} from '../../models/time';
 import type {Context} from '../context';
@@ -11,7 +16,15 @@ import {HOSTS, openThread, type OpenThread} from './hosts';
 import {announceActivity, watchersOf} from './live';
 import {notifyOfComment, notifyOfEdit} from './notices';
 import {toCommentState} from './shown';
-import {EMPTIED, changeComment, findStored, lockThread, nextSeq, requireStored, type Stored} from './store';
+import {
+  EMPTIED,
+  changeComment,
+  findStored,
+  lockThread,
+  nextSeq,
+  requireStored,
+  type Stored,
+} from './store';
 import {comments} from './tables';
 
 export const COMMENTING = rateLimit('commenting', 30, MINUTE);
@@ -23,7 +36,12 @@ const stateOf = ({row, author}: Stored) => toCommentState(row, author);
 async function broadcast(context: Context, stored: Stored) {
   const {row, target, ownerId} = stored;
   const {rooms, except} = await watchersOf(context.db, target, row.authorId);
-  context.realtime.emit(rooms, api.commentChanged, {...target, comment: stateOf(stored)}, except);
+  context.realtime.emit(
+    rooms,
+    api.commentChanged,
+    {...target, comment: stateOf(stored)},
+    except,
+  );
   if (ownerId) {
     await announceActivity(context, ownerId, target);
   }
@@ -35,15 +53,32 @@ function requireOpen({closed}: OpenThread) {
   }
 }
 
-async function checkMoment(db: Db, {target, viewerId}: OpenThread, tSec: number) {
-  const last = await HOSTS[target.targetType]?.lastMomentSec?.(db, viewerId, target.targetId);
+async function checkMoment(
+  db: Db,
+  {target, viewerId}: OpenThread,
+  tSec: number,
+) {
+  const last = await HOSTS[target.targetType]?.lastMomentSec?.(
+    db,
+    viewerId,
+    target.targetId,
+  );
   if (last === undefined || tSec > last) {
-    throw fieldRefusal(400, 'tSec', 'momentOutsideProfile', 'That moment is not in a recorded profile.');
+    throw fieldRefusal(
+      400,
+      'tSec',
+      'momentOutsideProfile',
+      'That moment is not in a recorded profile.',
+    );
   }
 }
 
 /** It may have been deleted since the reply was written; the reply still stands. */
-async function findAnswered(db: Db, {target, viewerId}: OpenThread, id: string) {
+async function findAnswered(
+  db: Db,
+  {target, viewerId}: OpenThread,
+  id: string,
+) {
   const {row} = await requireStored(db, target, id);
   if (row.authorId && (await isBlocked(db, viewerId, row.authorId))) {
     throw notFound('comment');
@@ -52,15 +87,27 @@ async function findAnswered(db: Db, {target, viewerId}: OpenThread, id: string) 
 }
 
 /** What an earlier try stored under this id, even if the thread has closed since. */
-async function findRepeat(db: Db, diverId: string, input: Input<typeof api.addComment>) {
+async function findRepeat(
+  db: Db,
+  diverId: string,
+  input: Input<typeof api.addComment>,
+) {
   const stored = await findStored(db, input.id);
-  if (stored && (stored.row.authorId !== diverId || stored.row.threadId !== threadIdOf(input))) {
+  if (
+    stored &&
+    (stored.row.authorId !== diverId ||
+      stored.row.threadId !== threadIdOf(input))
+  ) {
     throw new Refusal(409, 'conflict', 'Another comment has this id.');
   }
   return stored;
 }
 
-export async function addComment(context: Context, diverId: string, input: Input<typeof api.addComment>) {
+export async function addComment(
+  context: Context,
+  diverId: string,
+  input: Input<typeof api.addComment>,
+) {
   const {db} = context;
   const {id, text, tSec, replyToId} = input;
   const repeat = await findRepeat(db, diverId, input);
@@ -72,7 +119,9 @@ export async function addComment(context: Context, diverId: string, input: Input
   if (tSec !== undefined) {
     await checkMoment(db, thread, tSec);
   }
-  const answered = replyToId ? await findAnswered(db, thread, replyToId) : undefined;
+  const answered = replyToId
+    ? await findAnswered(db, thread, replyToId)
+    : undefined;
 
   const isNew = await db.transaction(async tx => {
     await spend(context, COMMENTING, diverId, tx);
@@ -111,7 +160,11 @@ export async function addComment(context: Context, diverId: string, input: Input
   return stateOf(stored);
 }
 
-export async function editComment(context: Context, diverId: string, input: Input<typeof api.editComment>) {
+export async function editComment(
+  context: Context,
+  diverId: string,
+  input: Input<typeof api.editComment>,
+) {
   const {db} = context;
   const thread = await openThread(db, diverId, input);
   const stored = await requireStored(db, input, input.id);
@@ -135,7 +188,9 @@ export async function editComment(context: Context, diverId: string, input: Inpu
 }
 
 export async function removeComment(context: Context, stored: Stored) {
-  const row = await context.db.transaction(tx => changeComment(tx, stored.row, EMPTIED));
+  const row = await context.db.transaction(tx =>
+    changeComment(tx, stored.row, EMPTIED),
+  );
   if (row) {
     await broadcast(context, {...stored, row});
   }
@@ -143,7 +198,11 @@ export async function removeComment(context: Context, stored: Stored) {
 }
 
 /** An author may take a comment back even from a dive that they no longer see. */
-export async function deleteComment(context: Context, diverId: string, input: Input<typeof api.deleteComment>) {
+export async function deleteComment(
+  context: Context,
+  diverId: string,
+  input: Input<typeof api.deleteComment>,
+) {
   const {db} = context;
   const isAuthor = (await findStored(db, input.id))?.row.authorId === diverId;
   if (!isAuthor && !(await openThread(db, diverId, input)).mayModerate) {

@@ -11,7 +11,11 @@ const SHOWN = ['buddies', 'public'] as const;
  * A withdrawn dive may be in any list or card, so all who could see it are
  * told. Any other change that shows goes only to those who have it open.
  */
-export async function announceDiveChanges({db, realtime}: Context, ownerId: string, records: ChangedRecord[]) {
+export async function announceDiveChanges(
+  {db, realtime}: Context,
+  ownerId: string,
+  records: ChangedRecord[],
+) {
   const changes = records
     .filter(({type}) => type === 'dive')
     .map(({id, before, after}) => ({
@@ -23,10 +27,12 @@ export async function announceDiveChanges({db, realtime}: Context, ownerId: stri
   for (const visibility of SHOWN) {
     const withdrawn = changes.filter(
       ({before, after}) =>
-        before?.visibility === visibility && isNarrower(after?.visibility ?? 'private', visibility),
+        before?.visibility === visibility &&
+        isNarrower(after?.visibility ?? 'private', visibility),
     );
     const edited = changes.filter(
-      ({before, after}) => after?.visibility === visibility && !isEqual(before, after),
+      ({before, after}) =>
+        after?.visibility === visibility && !isEqual(before, after),
     );
     if (withdrawn.length + edited.length === 0) {
       continue;
@@ -34,7 +40,12 @@ export async function announceDiveChanges({db, realtime}: Context, ownerId: stri
     const audience = await diveAudience(db, ownerId, visibility);
     const {rooms, except} = await diversIn(db, audience);
     if (withdrawn.length > 0) {
-      realtime.emit(rooms, divesChanged, {ids: withdrawn.map(({id}) => id)}, except);
+      realtime.emit(
+        rooms,
+        divesChanged,
+        {ids: withdrawn.map(({id}) => id)},
+        except,
+      );
     }
     for (const {id} of edited) {
       const watchers = watchersIn(audience, {targetType: 'dive', targetId: id});

@@ -4,11 +4,9 @@ import type {ThreadHost} from '../comments/hosts';
 import {records} from '../sync/tables';
 import {diveAudience} from './audience';
 import {readPackedProfile} from './profile';
-import {findVisibleDive, findVisibleDives, type VisibleDive} from './visibility';
+import {findVisibleDive, findVisibleDives} from './visibility';
 
-/** Where the app opens a dive: the owner's own page, or the read-only one. */
-export const divePath = ({dive, owner}: VisibleDive, viewerId: string) =>
-  `${owner.id === viewerId ? '/dives' : '/shown-dives'}/${dive.id}`;
+export const divePath = (id: string) => `/dives/${id}`;
 
 export const diveHost: ThreadHost = {
   async find(db, viewerId, ids) {
@@ -16,7 +14,7 @@ export const diveHost: ThreadHost = {
     return found.map(each => ({
       id: each.dive.id,
       ownerId: each.owner.id,
-      path: divePath(each, viewerId),
+      path: divePath(each.dive.id),
       mayModerate: each.owner.id === viewerId,
       closed: !!each.dive.commentsOff,
     }));
@@ -27,7 +25,9 @@ export const diveHost: ThreadHost = {
       .select({ownerId: records.ownerId, visibility: records.visibility})
       .from(records)
       .where(eq(records.id, id));
-    return dive?.visibility ? diveAudience(db, dive.ownerId, dive.visibility) : undefined;
+    return dive?.visibility
+      ? diveAudience(db, dive.ownerId, dive.visibility)
+      : undefined;
   },
 
   async lastMomentSec(db, viewerId, id) {

@@ -38,7 +38,12 @@ export const divesFeature: Feature = {
     );
 
     router.diver(api.listDiverDives, ({input, diverId}) =>
-      listDiveCards(db, diverId, sql`${eq(records.ownerId, input.id)} and ${IS_SHOWN}`, input.cursor),
+      listDiveCards(
+        db,
+        diverId,
+        sql`${eq(records.ownerId, input.id)} and ${IS_SHOWN}`,
+        input.cursor,
+      ),
     );
   },
 
@@ -52,13 +57,14 @@ export const divesFeature: Feature = {
           id: each.dive.id,
           authorId: each.owner.id,
           text: each.dive.siteNameFree ?? `#${each.dive.diveNumber}`,
-          path: divePath(each, viewerId),
+          path: divePath(each.dive.id),
           snapshot: each.dive,
         }));
       },
       // It stays in its owner's logbook: a moderator only takes it out of sight.
       remove: (context, id) => editRecord(context, id, {visibility: 'private'}),
-      onReaction: (_context, tx, targetId) => reachWatchers(tx, {targetType: 'dive', targetId}),
+      onReaction: (_context, tx, targetId) =>
+        reachWatchers(tx, {targetType: 'dive', targetId}),
     },
   },
 };

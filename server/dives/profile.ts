@@ -4,7 +4,9 @@ import type {VisibleDive} from './visibility';
 
 export async function readPackedProfile(db: Db, {dive, owner}: VisibleDive) {
   const [packed] = dive.profile
-    ? await readAttachments(db, owner.id, [{recordId: dive.id, id: dive.profile.id}])
+    ? await readAttachments(db, owner.id, [
+        {recordId: dive.id, id: dive.profile.id},
+      ])
     : [];
   return packed ?? null;
 }

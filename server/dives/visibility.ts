@@ -37,7 +37,11 @@ export const shownRow = ({
 export type VisibleDive = ReturnType<typeof shownRow>;
 
 /** Those of the dives that the viewer may see, as others see them. */
-export async function findVisibleDives(db: Db, viewerId: string, ids: string[]) {
+export async function findVisibleDives(
+  db: Db,
+  viewerId: string,
+  ids: string[],
+) {
   const rows =
     ids.length === 0
       ? []

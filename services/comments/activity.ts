@@ -1,4 +1,8 @@
-import {listThreadActivity, markThreadRead, threadActivity} from '../../models/api/comments';
+import {
+  listThreadActivity,
+  markThreadRead,
+  threadActivity,
+} from '../../models/api/comments';
 import type {ThreadActivity, ThreadTarget} from '../../models/comments';
 import {endpointQuery} from '../queries';
 import {perWorkspace} from '../workspace';
@@ -17,7 +21,10 @@ export const diveActivityOf = perWorkspace(workspace => {
       return;
     }
     updateQuery<Listed>(workspace, query.queryKey, ({threads}) => ({
-      threads: [...threads.filter(({targetId}) => targetId !== activity.targetId), activity],
+      threads: [
+        ...threads.filter(({targetId}) => targetId !== activity.targetId),
+        activity,
+      ],
     }));
     // A read under way may be older than this event.
     if (queries.isFetching(query)) {
@@ -28,10 +35,13 @@ export const diveActivityOf = perWorkspace(workspace => {
   return {
     query,
     find(listed: Listed, diveId: string) {
-      const index = indexes.get(listed) ?? new Map(listed.threads.map(each => [each.targetId, each]));
+      const index =
+        indexes.get(listed) ??
+        new Map(listed.threads.map(each => [each.targetId, each]));
       indexes.set(listed, index);
       return index.get(diveId);
     },
-    markRead: (target: ThreadTarget, position: number) => api.call(markThreadRead, {...target, position}),
+    markRead: (target: ThreadTarget, position: number) =>
+      api.call(markThreadRead, {...target, position}),
   };
 });

@@ -1,18 +1,29 @@
-import {commentChanged, getThread, locateComment} from '../../models/api/comments';
-import {TOP_LEVEL, type CommentState, type Thread, type ThreadTarget} from '../../models/comments';
+import {
+  commentChanged,
+  getThread,
+  locateComment,
+} from '../../models/api/comments';
+import {
+  TOP_LEVEL,
+  type CommentState,
+  type Thread,
+  type ThreadTarget,
+} from '../../models/comments';
 import {lacksParent, withChange, withPage} from '../../models/comments/changes';
 import {Emitter} from '../emitter';
 import {endpointKey} from '../queries';
 import {perWorkspace} from '../workspace';
 import {updateQuery} from './updateQuery';
 
-export const threadKey = (target: ThreadTarget) => endpointKey(getThread, target);
+export const threadKey = (target: ThreadTarget) =>
+  endpointKey(getThread, target);
 
 /** The device's copies of threads, kept up with live events and the diver's own writes. */
 export const threadCacheOf = perWorkspace(workspace => {
   const {api, queries, realtime, diverId} = workspace;
   const received = new Emitter<[ThreadTarget, CommentState]>();
-  const read = (target: ThreadTarget) => queries.getQueryData<Thread>(threadKey(target));
+  const read = (target: ThreadTarget) =>
+    queries.getQueryData<Thread>(threadKey(target));
   const update = (target: ThreadTarget, change: (thread: Thread) => Thread) =>
     updateQuery(workspace, threadKey(target), change);
 
@@ -37,6 +48,8 @@ export const threadCacheOf = perWorkspace(workspace => {
     }
   }
 
-  realtime.on(commentChanged, ({comment, ...target}) => receive(target, comment));
+  realtime.on(commentChanged, ({comment, ...target}) =>
+    receive(target, comment),
+  );
   return {read, update, locate, receive, onReceived: received.on};
 });

@@ -9,7 +9,10 @@ import {isAwaitingFirstSync} from './ownDives';
 import {ThreadReader} from './threadReader';
 
 /** The server must have the diver's own dive, with its profile, before a comment on it. */
-async function waitForOwnDive({records, sync}: Workspace, {targetId}: ThreadTarget) {
+async function waitForOwnDive(
+  {records, sync}: Workspace,
+  {targetId}: ThreadTarget,
+) {
   await records.ready();
   if (records.pendingIds.has(targetId)) {
     await sync.run();
@@ -24,7 +27,12 @@ function call({api}: Workspace, payload: CommentAction) {
   switch (payload.action) {
     case 'add': {
       const {text, replyToId, tSec} = payload;
-      return api.call(endpoints.addComment, {...comment, text, replyToId, tSec});
+      return api.call(endpoints.addComment, {
+        ...comment,
+        text,
+        replyToId,
+        tSec,
+      });
     }
     case 'edit':
       return api.call(endpoints.editComment, {...comment, text: payload.text});
@@ -53,7 +61,9 @@ export const commentQueue = outboxQueue<CommentAction>({
     }
     if (!cache.read(target)) {
       // Otherwise the offline copy would lack what the diver has just sent.
-      await workspace.queries.prefetchQuery(new ThreadReader(workspace, target).query);
+      await workspace.queries.prefetchQuery(
+        new ThreadReader(workspace, target).query,
+      );
     }
   },
 });

@@ -1,5 +1,11 @@
 import * as endpoints from '../../models/api/comments';
-import {TOP_LEVEL, threadIdOf, type CommentState, type Thread, type ThreadTarget} from '../../models/comments';
+import {
+  TOP_LEVEL,
+  threadIdOf,
+  type CommentState,
+  type Thread,
+  type ThreadTarget,
+} from '../../models/comments';
 import {withChange, withPage} from '../../models/comments/changes';
 import {isFinalRefusal} from '../api/errors';
 import type {Workspace} from '../workspace';
@@ -34,7 +40,10 @@ export class ThreadReader {
       try {
         const {seq} = await watching.join(this.target);
         // The first read does not wait for the socket, so it may have begun too early.
-        await queries.getQueryCache().find({queryKey})?.promise?.catch(() => undefined);
+        await queries
+          .getQueryCache()
+          .find({queryKey})
+          ?.promise?.catch(() => undefined);
         if (!stopped && (this.cache.read(this.target)?.seq ?? -1) < seq) {
           await queries.invalidateQueries({queryKey});
         }
@@ -75,7 +84,10 @@ export class ThreadReader {
   }
 
   async setMuted(muted: boolean) {
-    await this.workspace.api.call(endpoints.muteThread, {...this.target, muted});
+    await this.workspace.api.call(endpoints.muteThread, {
+      ...this.target,
+      muted,
+    });
     this.cache.update(this.target, thread => ({...thread, muted}));
   }
 
@@ -85,7 +97,11 @@ export class ThreadReader {
 
   private readBefore(list: string, before: number) {
     const parentId = list === TOP_LEVEL ? undefined : list;
-    return this.workspace.api.call(endpoints.listComments, {...this.target, parentId, before});
+    return this.workspace.api.call(endpoints.listComments, {
+      ...this.target,
+      parentId,
+      before,
+    });
   }
 
   /** Reads everything on screen afresh, since a block or a new name is no event of the thread. */
@@ -101,14 +117,16 @@ export class ThreadReader {
       let thread = await api.call(endpoints.getThread, this.target);
       const readBack = async (list: string) => {
         const reached = this.reached.get(list) ?? Infinity;
-        for (let before; (before = thread.earlier[list] ?? 0) > reached; ) {
+        for (let before; (before = thread.earlier[list] ?? 0) > reached;) {
           thread = withPage(thread, await this.readBefore(list, before), list);
         }
       };
       await readBack(TOP_LEVEL);
       for (const id of this.located) {
         if (!this.holds(thread, id)) {
-          const page = await api.call(endpoints.locateComment, {...this.target, id}).catch(() => undefined);
+          const page = await api
+            .call(endpoints.locateComment, {...this.target, id})
+            .catch(() => undefined);
           thread = page ? withPage(thread, page) : thread;
         }
       }
