@@ -1,5 +1,12 @@
 // Packages that use `import`, which Jest cannot run until Babel rewrites it.
-const ESM_ONLY = ['@electric-sql', '@exodus', 'uuid', 'jose', 'cookie'];
+const ESM_ONLY = [
+  '@electric-sql',
+  '@exodus',
+  'uuid',
+  'jose',
+  'cookie',
+  'emoji-regex',
+];
 
 const logic = {
   displayName: 'logic',

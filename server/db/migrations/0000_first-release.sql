@@ -67,6 +67,37 @@ CREATE TABLE "sent_invitations" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"thread_id" text NOT NULL,
+	"parent_id" uuid,
+	"author_id" uuid,
+	"position" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"text" text NOT NULL,
+	"t_sec" integer,
+	"edited" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thread_readers" (
+	"thread_id" text NOT NULL,
+	"diver_id" uuid NOT NULL,
+	"read_position" bigint DEFAULT 0 NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "thread_readers_thread_id_diver_id_pk" PRIMARY KEY("thread_id","diver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" text PRIMARY KEY NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "settings" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -251,6 +282,11 @@ ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_from_id_accounts_id_fk" FO
 ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_to_id_accounts_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_held_for_link_id_buddy_links_id_fk" FOREIGN KEY ("held_for_link_id") REFERENCES "public"."buddy_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_invitations" ADD CONSTRAINT "sent_invitations_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_accounts_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_diver_id_accounts_id_fk" FOREIGN KEY ("diver_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_accounts_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_accounts_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_acts" ADD CONSTRAINT "notification_acts_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +315,13 @@ CREATE UNIQUE INDEX "dive_shares_to_id_source_dive_id_index" ON "dive_shares" US
 CREATE UNIQUE INDEX "dive_shares_held_for_link_id_source_dive_id_index" ON "dive_shares" USING btree ("held_for_link_id","source_dive_id");--> statement-breakpoint
 CREATE INDEX "dive_shares_from_id_index" ON "dive_shares" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "sent_invitations_sender_id_index" ON "sent_invitations" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "comments_thread_id_position_index" ON "comments" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "comments_author_id_thread_id_index" ON "comments" USING btree ("author_id","thread_id");--> statement-breakpoint
+CREATE INDEX "top_level_comments" ON "comments" USING btree ("thread_id","position") WHERE parent_id is null;--> statement-breakpoint
+CREATE INDEX "comment_replies" ON "comments" USING btree ("parent_id","position") WHERE parent_id is not null and not deleted;--> statement-breakpoint
+CREATE INDEX "pinned_comments" ON "comments" USING btree ("thread_id","position") WHERE t_sec is not null;--> statement-breakpoint
+CREATE INDEX "thread_readers_diver_id_index" ON "thread_readers" USING btree ("diver_id");--> statement-breakpoint
+CREATE INDEX "threads_owner_id_index" ON "threads" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "open_reports" ON "reports" USING btree ("target_id","reporter_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
