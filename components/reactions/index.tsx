@@ -1,0 +1,3 @@
+export {openReactionMenu} from './sheets';
+export {Reactable} from './Reactable';
+export {ReactionChips} from './ReactionChips';
