@@ -13,6 +13,7 @@ import {NewPassword} from './account/PasswordReset';
 import {SignedOut} from './account/SignedOut';
 import {Welcome} from './account/Welcome';
 import {Appearance} from './Appearance';
+import {CommunityOverlays} from './CommunityOverlays';
 import {ErrorState} from './generic';
 import {OverlayHost} from './generic/OverlayHost';
 import {SignedInNavigator} from './navigation/SignedInNavigator';
@@ -46,6 +47,7 @@ function CurrentStage() {
       workspace={state.workspace}
       account={state.account}>
       <SignedInNavigator />
+      <CommunityOverlays />
     </SignedIn>
   );
 }

@@ -1,8 +1,12 @@
 import {startComments} from './comments';
+import {followPeople} from './people';
+import {reactionsOf} from './reactions';
 import type {Workspace} from './workspace';
 
 /** What must run for a signed-in diver whichever screen is open. */
 const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
+  followPeople,
+  reactionsOf,
   startComments,
 ];
 

@@ -100,6 +100,11 @@ export function SettingsScreen() {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ListRow
+        icon="block"
+        title={t('people.block.listTitle')}
+        onPress={() => navigation.navigate('Blocked')}
+      />
+      <ListRow
         icon="signOut"
         chevron={false}
         title={t('account.signOut.action')}

@@ -1,14 +1,10 @@
 import {useEffect, useId} from 'react';
-import {Platform} from 'react-native';
 import {useStore} from 'zustand';
+import {ActionRows} from './ActionRows';
 import {Dialog} from './Dialog';
-import {ListRow} from './ListRow';
-import {attempt, overlays} from './overlays';
+import {overlays} from './overlays';
 import {SheetFrame} from './SheetFrame';
 import {ToastBar} from './ToastBar';
-
-// iOS drops a picker or dialog that is presented while a modal is still leaving.
-const MODAL_EXIT_MS = Platform.OS === 'ios' ? 150 : 0;
 
 const closeMenu = () => overlays.setState({menu: undefined});
 
@@ -34,19 +30,7 @@ export function OverlayHost() {
       {question && <Dialog {...question} />}
       {menu && (
         <SheetFrame title={menu.title} onClose={closeMenu}>
-          {menu.actions.map(({label, icon, danger, onPress}) => (
-            <ListRow
-              key={label}
-              title={label}
-              icon={icon}
-              danger={danger}
-              chevron={false}
-              onPress={() => {
-                closeMenu();
-                setTimeout(() => attempt(onPress), MODAL_EXIT_MS);
-              }}
-            />
-          ))}
+          <ActionRows actions={menu.actions} onClose={closeMenu} />
         </SheetFrame>
       )}
     </>
