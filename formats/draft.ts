@@ -23,6 +23,9 @@ export interface Draft {
 type Issue = z.core.$ZodIssue;
 type Fields = Record<PropertyKey, unknown>;
 
+/** Above every list's own limit; it bounds the repairs of one dive. */
+const LONGEST_LIST = 301;
+
 const REQUIRED: Record<PropertyKey, SkipReason> = {
   startAt: 'badDate',
   maxDepthM: 'badDepth',
@@ -158,6 +161,12 @@ export class Collector {
       durationFields(seconds),
       gasFields(tanks),
     );
+    for (const field of Object.keys(fields)) {
+      const value = fields[field];
+      if (Array.isArray(value) && value.length > LONGEST_LIST) {
+        fields[field] = value.slice(0, LONGEST_LIST);
+      }
+    }
     for (;;) {
       const isNumbered = fields.diveNumber !== undefined;
       const {data, error} = this.schema.safeParse(

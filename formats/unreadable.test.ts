@@ -121,3 +121,15 @@ test('a mutated file fails whole, or gives only valid dives', async () => {
     {numRuns: 2000},
   );
 });
+
+test('absurdly long values and lists cost the value, not minutes', async () => {
+  const text = SUBSURFACE_SAMPLE.replace(
+    '<buddy>',
+    `<buddy>${'\0,'.repeat(200_000)}`,
+  )
+    .replace("mean='", `mean='${'1'.repeat(500_000)} a b`)
+    .replace("gps='", `gps='${','.repeat(500_000)}`);
+  const {dives, dropped} = await read(text);
+  expect(dives).toHaveLength(1);
+  expect(dropped).toMatchObject({avgDepthM: 1, buddyNames: 1});
+});

@@ -1,6 +1,8 @@
 // Readers give undefined for a value that is absent, NaN for an unreadable one.
 
 const FOOT_M = 0.3048;
+/** No number, date or position is longer, so patterns never see more. */
+export const LONGEST_VALUE = 80;
 
 export const tidy = (value: number) => Math.round(value * 1e9) / 1e9;
 
@@ -28,7 +30,8 @@ export function measure(text?: string) {
   if (!text?.trim()) {
     return undefined;
   }
-  const [, digits, unit = ''] = WITH_UNIT.exec(text) ?? [];
+  const [, digits, unit = ''] =
+    WITH_UNIT.exec(text.trim().slice(0, LONGEST_VALUE)) ?? [];
   const value = number(digits) ?? NaN;
   if (METRIC.test(unit)) {
     return value;
@@ -82,7 +85,7 @@ function offsetMinutes(zone = '') {
  */
 export function start(dateText?: string, timeText = '0:00') {
   const date = day(dateText);
-  const time = TIME.exec(timeText);
+  const time = TIME.exec(timeText.slice(0, LONGEST_VALUE));
   if (!date || !time) {
     return {startAt: dateText && `${dateText} ${timeText}`};
   }
@@ -99,6 +102,7 @@ export function start(dateText?: string, timeText = '0:00') {
 
 /** Splits an ISO 8601 date and time. */
 export function dateAndTime(text?: string) {
-  const [, date, time] = /^([^T\s]+)[T\s]*(.+)?$/i.exec(text ?? '') ?? [];
+  const [, date, time] =
+    /^([^T\s]+)[T\s]*(.+)?$/i.exec(text?.slice(0, LONGEST_VALUE) ?? '') ?? [];
   return [date, time] as const;
 }

@@ -36,8 +36,8 @@ export function ImportPreviewList({preview, onChoose}: Props) {
     : t('transfer.import.counts', counts);
 
   const header = (
-    <Stack padded>
-      <Text variant="heading">
+    <Stack padded gap="sm">
+      <Text role="heading" variant="title" color="accent">
         {plan.dives.length ? headline : t('transfer.import.nothing')}
       </Text>
       {plan.dives.length > 0 && (
@@ -48,7 +48,7 @@ export function ImportPreviewList({preview, onChoose}: Props) {
           {t('transfer.import.newGear', {count: plan.newGear.length})}
         </Text>
       )}
-      <FileReportList reports={reports} />
+      <FileReportList reports={{failed: reports.failed, read: []}} />
       {duplicates.length > 1 && (
         <>
           <SectionHeading title={t('transfer.import.forAll')} />
@@ -67,6 +67,14 @@ export function ImportPreviewList({preview, onChoose}: Props) {
       extraData={choices}
       keyExtractor={({dive}) => dive.id}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        reports.read.length > 0 ? (
+          <Stack padded style={styles.row}>
+            <SectionHeading title={t('transfer.import.files')} />
+            <FileReportList reports={{failed: [], read: reports.read}} />
+          </Stack>
+        ) : null
+      }
       renderItem={({item}) => (
         <Stack padded style={styles.row}>
           <DuplicateChooser

@@ -7,6 +7,7 @@ import {
 import {MAX_PRESSURE_BAR} from '../../models/dive/tank';
 import {attribute, type Element} from '../xml/element';
 
+const MAX_SENSORS = 20;
 const MAX_TIME_SEC = 7 * 24 * 3600;
 /** Sensors read a little above the surface. */
 const MIN_DEPTH_M = -3;
@@ -62,7 +63,7 @@ export class SampleRun implements SampleColumns {
       const span = this.pressures.get(sensor);
       if (span) {
         span.endBar = bar;
-      } else {
+      } else if (this.pressures.size < MAX_SENSORS) {
         this.pressures.set(sensor, {startBar: bar, endBar: bar});
       }
     }

@@ -5,6 +5,7 @@ import type {Extra} from '../logbook';
 import type {Reader} from '../reader';
 import {runOf, summarise, type SampleRun} from '../samples/run';
 import {
+  LONGEST_VALUE,
   measure,
   names,
   nonZero,
@@ -31,13 +32,16 @@ const CURRENTS = ['strong', 'strong', 'moderate', 'light', 'light'] as const;
 const MACDIVE_ELEMENTS = ['units', 'schema'];
 
 function readSite(name?: string, gps = ''): Site {
-  const [lat, lng] = gps.split(/,?\s+|,(?=.*\.)/).map(number);
+  const [lat, lng] = gps
+    .slice(0, LONGEST_VALUE)
+    .split(/,?\s+|,(?=.*\.)/)
+    .map(number);
   return {siteNameFree: name, ...position(lat, lng)};
 }
 
 /** The dive planner writes its notes in HTML. */
 const plainNotes = (notes?: string) =>
-  notes && /<(div|table|br|p)\b[^<>]*>/i.test(notes)
+  notes && /<(div|table|br)\b[^<>]*>/i.test(notes)
     ? decodeReferences(
         notes
           .replace(/<br\b[^<>]*>|<\/(div|p|tr)>/gi, '\n')

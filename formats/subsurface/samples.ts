@@ -7,7 +7,7 @@ export function seconds(text?: string) {
   if (!text?.trim()) {
     return undefined;
   }
-  const parts = text.replace(/min\s*$/i, '').split(':');
+  const parts = text.replace(/min/i, '').split(':');
   const total = parts.reduce(
     (sum, part) => sum * 60 + (number(part) ?? NaN),
     0,

@@ -125,7 +125,7 @@ function readDive(
     draft: {values, summary, meansZero: definitions.isOurs},
     links: linksOf(dive),
     gearLinks: all(dive, 'equipmentused').flatMap(linksOf),
-    tankData: all(dive, 'tankdata').map(tank =>
+    tankData: descendants(dive.children, 'tankdata').map(tank =>
       readTankData(tank, definitions),
     ),
     readings: run && {

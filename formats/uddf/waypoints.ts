@@ -3,6 +3,8 @@ import {number} from '../values';
 import {attribute, type Element} from '../xml/element';
 import {PASCALS_PER_BAR, ZERO_CELSIUS_K} from './vocabulary';
 
+const MAX_MIXES = 20;
+
 /** Gathers one waypoint's children, whether scanned or parsed. */
 class Waypoint {
   private tSec?: number;
@@ -38,8 +40,14 @@ class Waypoint {
     if (depthM !== undefined) {
       run.add(tSec ?? NaN, depthM, kelvin - ZERO_CELSIUS_K);
     }
-    if (mix) {
-      run.switches.push({tSec: tSec ?? 0, mix});
+    // Some programs repeat the gas in every waypoint; its first use is enough.
+    const {switches} = run;
+    if (
+      mix &&
+      switches.length < MAX_MIXES &&
+      !switches.some(one => one.mix === mix)
+    ) {
+      switches.push({tSec: tSec ?? 0, mix});
     }
   }
 }
