@@ -27,6 +27,8 @@ export const logbookOf = perWorkspace(({records, cache, onClose}) => {
   let unindexed: Dive[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  const cancelTimer = () => timer && clearTimeout(timer);
+
   /** In slices, so that neither scrolling nor the first search waits for it. */
   function indexForSearch() {
     unindexed.splice(-INDEX_SLICE).forEach(searchTextOf);
@@ -35,7 +37,7 @@ export const logbookOf = perWorkspace(({records, cache, onClose}) => {
 
   function publish(list: DiveList) {
     logbook.setState({...list, loaded: true, snapshot: undefined});
-    clearTimeout(timer);
+    cancelTimer();
     timer = setTimeout(() => {
       // The snapshot only saves time: without it, the rows come a little later.
       writeSnapshot(cache, list).catch(() => undefined);
@@ -84,7 +86,7 @@ export const logbookOf = perWorkspace(({records, cache, onClose}) => {
   ];
   onClose(() => {
     subscriptions.forEach(stop => stop());
-    clearTimeout(timer);
+    cancelTimer();
   });
 
   loadWhenReady();
