@@ -66,6 +66,7 @@ test('gear: counts its dives, and stays on them when retired or removed', async 
   await button(page, 'Remove').click();
   await button(page, 'Remove').last().click();
   await expect(shownText(page, 'Gear removed')).toBeVisible();
+  await expect(page).toHaveURL(/\/dives\//);
   await page.reload();
   await expect(button(page, 'Coral Wide')).toBeVisible();
 
