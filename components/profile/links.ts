@@ -9,12 +9,9 @@ type PlainScreen = {
 /** The rows of the Profile tab, in order. */
 export const PROFILE_LINKS = [
   {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
-<<<<<<< ours
   {screen: 'Gear', icon: 'mask', title: 'gear.title'},
   {screen: 'Import', icon: 'download', title: 'transfer.import.title'},
   {screen: 'Export', icon: 'share', title: 'transfer.export.title'},
-=======
   {screen: 'FindDivers', icon: 'search', title: 'people.search.title'},
->>>>>>> theirs
   {screen: 'Settings', icon: 'settings', title: 'account.settings.title'},
 ] as const satisfies {screen: PlainScreen; icon: IconName; title: ParseKeys}[];
