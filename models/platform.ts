@@ -20,6 +20,17 @@ export interface SecretStore {
   clear(): Promise<void>;
 }
 
+/** Copies of picked photos and videos, which must outlive a restart. */
+export interface FileStore {
+  copyIn(name: string, uri: string): Promise<void>;
+  /** An address that an image or a player can show. */
+  uriOf(name: string): Promise<string>;
+  /** What `FormData` takes to send the file. */
+  formPart(name: string): Promise<Blob>;
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export interface NetworkMonitor {
   /** Reports now and on each change; returns the way to stop. */
   watch(listener: (connected: boolean) => void): () => void;

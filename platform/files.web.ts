@@ -1,5 +1,6 @@
 import type {OutgoingFile, PickedFiles, ReadableFile} from '../models/files';
 import {MINUTE} from '../models/time';
+import {chooseFiles} from './chooseFiles.web';
 
 export const SHARES_BY_DOWNLOAD: boolean = true;
 
@@ -23,22 +24,10 @@ function readable(file: File): ReadableFile {
   };
 }
 
-export const pickFiles = () =>
-  new Promise<PickedFiles | undefined>(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.multiple = true;
-    input.hidden = true;
-    const settle = () => {
-      const files = Array.from(input.files ?? [], readable);
-      input.remove();
-      resolve(files.length ? {files, release: async () => {}} : undefined);
-    };
-    input.addEventListener('change', settle);
-    input.addEventListener('cancel', settle);
-    document.body.append(input);
-    input.click();
-  });
+export async function pickFiles(): Promise<PickedFiles | undefined> {
+  const files = (await chooseFiles({multiple: true})).map(readable);
+  return files.length ? {files, release: async () => {}} : undefined;
+}
 
 export async function createOutgoingFile(name: string): Promise<OutgoingFile> {
   // As blobs, the pieces leave the page's memory and can spill to disk.

@@ -14,6 +14,17 @@ const settings = z.object({
     .string()
     .regex(/^(postgres(ql)?:\/\/|memory$)/, 'must start with postgres://')
     .optional(),
+  /** `media` under DATA_DIR, unless this or S3_URL is set. */
+  MEDIA_DIR: z
+    .string()
+    .transform(path => resolve(path))
+    .optional(),
+  MEDIA_QUOTA_MB: z.coerce.number().positive().default(50_000),
+  /** The address of a bucket on an S3-compatible store. */
+  S3_URL: z.url({protocol: /^https?$/}).optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
   PUBLIC_URL: z.url({protocol: /^https?$/}).optional(),
   TRUSTED_PROXIES: z.string().optional(),
   SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
@@ -32,6 +43,10 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
     throw new Error(describeProblems(problemsByField(parsed.error)));
+  }
+  const {S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY} = parsed.data;
+  if (S3_URL && !(S3_ACCESS_KEY_ID && S3_SECRET_ACCESS_KEY)) {
+    throw new Error('S3_URL needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
   }
   return parsed.data;
 }

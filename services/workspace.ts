@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {recordsChanged} from '../models/api/sync';
-import type {KeyValueStore, NetworkMonitor} from '../models/platform';
+import type {FileStore, KeyValueStore, NetworkMonitor} from '../models/platform';
 import {MINUTE, type Clock} from '../models/time';
 import {createApi, type Credentials} from './api';
 import {Emitter} from './emitter';
@@ -19,6 +19,7 @@ export interface WorkspaceOptions {
   storage: KeyValueStore;
   /** What the server can send again. */
   cache: KeyValueStore;
+  files: FileStore;
   network: NetworkMonitor;
   now: Clock;
 }
@@ -106,6 +107,7 @@ export function createWorkspace(options: WorkspaceOptions) {
     now,
     storage,
     cache,
+    files: options.files,
     api,
     realtime,
     records,

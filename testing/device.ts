@@ -2,6 +2,7 @@ import {startBackgroundFeatures} from '../services/background';
 import {Emitter} from '../services/emitter';
 import {Session} from '../services/session';
 import type {TestDiver} from './divers';
+import {memoryFiles} from './memoryFiles';
 import {memoryDisk} from './memoryStorage';
 
 /** The app's real services on a device whose native edge is in memory. */
@@ -14,6 +15,7 @@ export function createDevice(
   const session = new Session({
     now,
     openStorage: disk,
+    openFiles: name => memoryFiles(disk(name)),
     defaultAddress: address,
     onWorkspace: startBackgroundFeatures,
     secret: {

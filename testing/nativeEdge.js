@@ -33,3 +33,13 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({service} = {}) => secrets.delete(service),
   };
 });
+
+jest.mock('react-native-image-crop-picker', () => ({openPicker: jest.fn()}));
+jest.mock('react-native-video', () => ({
+  __esModule: true,
+  default: 'Video',
+  ViewType: {},
+}));
+jest.mock('../platform/keptFiles', () => ({
+  openFiles: () => require('./memoryFiles').memoryFiles({}),
+}));

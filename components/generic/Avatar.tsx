@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {themedStyles} from '../../stylesheets';
+import {MediaImage} from '../media/MediaImage';
 import {Text} from './Text';
 
 interface Props {
@@ -16,18 +17,25 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-export function Avatar({name, size = 40}: Props) {
+export function Avatar({name, mediaId, size = 40}: Props) {
   const styles = useStyles();
   const circle = {width: size, height: size, borderRadius: size / 2};
+  const initials = (
+    <Text
+      variant="strong"
+      color="accent"
+      allowFontScaling={false}
+      style={{fontSize: size * 0.4, lineHeight: size * 0.5}}>
+      {initialsOf(name)}
+    </Text>
+  );
   return (
     <View aria-hidden style={[styles.avatar, circle]}>
-      <Text
-        variant="strong"
-        color="accent"
-        allowFontScaling={false}
-        style={{fontSize: size * 0.4, lineHeight: size * 0.5}}>
-        {initialsOf(name)}
-      </Text>
+      {mediaId ? (
+        <MediaImage id={mediaId} size="thumb" fallback={initials} style={circle} />
+      ) : (
+        initials
+      )}
     </View>
   );
 }

@@ -51,9 +51,10 @@ export async function authenticate(
   context: Context,
   token: unknown,
   access: 'account' | 'diver',
+  purpose = 'access',
 ): Promise<Caller> {
   const claims = await context.tokens.verify<{sessionId: string}>(
-    'access',
+    purpose,
     token,
   );
   const [holder] = claims

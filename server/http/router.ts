@@ -40,7 +40,7 @@ export interface Router {
   routes: Route[];
 }
 
-const bearerToken = (request: FastifyRequest) =>
+export const bearerToken = (request: FastifyRequest) =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
 function inputOf(request: FastifyRequest, {endpoint, raw}: Route) {

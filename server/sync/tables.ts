@@ -53,6 +53,12 @@ export const records = pgTable(
     index('dives_by_owner')
       .on(table.ownerId, table.startAt, table.id)
       .where(sql`visibility is not null`),
+    index('dives_by_media')
+      .using('gin', sql`(data -> 'mediaIds')`)
+      .where(sql`data -> 'mediaIds' <> '[]'`),
+    index('cards_by_media')
+      .on(sql`(data ->> 'cardImageId')`)
+      .where(sql`data ->> 'cardImageId' is not null`),
     index('public_dives')
       .on(table.startAt, table.id)
       .where(sql`visibility = 'public'`),

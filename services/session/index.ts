@@ -4,6 +4,7 @@ import type {Account} from '../../models/account';
 import * as accounts from '../../models/api/accounts';
 import type {Endpoint} from '../../models/api/contract';
 import type {
+  FileStore,
   KeyValueStore,
   NetworkMonitor,
   SecretStore,
@@ -16,6 +17,7 @@ import {createCredentials} from './credentials';
 
 export interface Device {
   openStorage(name: string): KeyValueStore;
+  openFiles(name: string): FileStore;
   secret: SecretStore;
   network: NetworkMonitor;
   defaultAddress: string;
@@ -135,6 +137,7 @@ export class Session {
       await workspace?.cache.clear();
       if (!keepsData) {
         await workspace?.storage.clear();
+        await workspace?.files.clear();
       }
     });
   }
@@ -193,6 +196,7 @@ export class Session {
         credentials: current.credentials,
         storage: openStorage(`logbook-${account.id}`),
         cache: openStorage(`cache-${account.id}`),
+        files: this.device.openFiles(`media-${account.id}`),
       });
       onWorkspace?.(current.workspace);
       current.workspace.start();
