@@ -1,14 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, IconButton, Row, Stack, Text, useAccount} from '../generic';
+import {IconButton, Row, Stack, Text, useAccount} from '../generic';
+import {OwnAvatar} from '../media/OwnAvatar';
 import {useAppNavigation} from '../navigation';
 
 export function Identity() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {displayName, handle, avatarMediaId} = useAccount().profile;
+  const {displayName, handle} = useAccount().profile;
   return (
     <Row padded gap="lg">
-      <Avatar name={displayName} mediaId={avatarMediaId} size={72} />
+      <OwnAvatar size={72} />
       <Stack grow gap="xs">
         <Text variant="heading" numberOfLines={2}>
           {displayName}

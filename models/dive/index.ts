@@ -26,6 +26,7 @@ export const IMPORT_SOURCES = [
 export const MAX_DEPTH_M = 350;
 export const MAX_DURATION_MIN = 1440;
 export const MAX_NAME_LENGTH = 200;
+export const MAX_PHOTOS = 50;
 export const MAX_NOTES_LENGTH = 20_000;
 
 const EARLIEST_ZONE_OFFSET = 14 * HOUR;
@@ -74,7 +75,7 @@ export const diveFields = z.object({
   marineLife: list(name, 300),
   notes: requiredText(MAX_NOTES_LENGTH).optional(),
   rating: z.int().min(1).max(5).optional(),
-  mediaIds: list(z.uuid(), 50),
+  mediaIds: list(z.uuid(), MAX_PHOTOS),
   profile: profileRefSchema.optional(),
   sourceFingerprint: requiredText(100).optional(),
   importSource: z.enum(IMPORT_SOURCES).default('manual'),

@@ -1,5 +1,7 @@
 export const media = {
   photos: 'Photos',
+  count_one: '{{count}} photo',
+  count_other: '{{count}} photos',
   photo: 'Photo {{number}} of {{total}}',
   position: '{{number}} / {{total}}',
   next: 'Next',

@@ -5,6 +5,7 @@ import {durationSeconds, type Dive} from '../../../models/dive';
 import type {Sample} from '../../../models/dive/profile';
 import {themedStyles} from '../../../stylesheets';
 import {Row, Stack, Text, useFormat} from '../../generic';
+import {DivePhotos} from '../../media/DivePhotos';
 import {Figures} from '../Figures';
 import type {RowDive} from '../list/DiveRow';
 import {Outline} from '../profile/Outline';
@@ -97,6 +98,7 @@ export function DiveBody({
           surfaceIntervalSec={surfaceIntervalSec}
         />
         <TankCards dive={dive} />
+        <DivePhotos ids={dive.mediaIds} />
         {children}
       </Stack>
     </>

@@ -1,3 +1,4 @@
+import {PhotosSection} from '../../media/PhotosSection';
 import {BuddiesSection} from './BuddiesSection';
 import {ConditionsSection} from './ConditionsSection';
 import {EquipmentSection} from './EquipmentSection';
@@ -17,6 +18,7 @@ export function EditorSections({isNew}: {isNew: boolean}) {
       <EquipmentSection />
       <MarineLifeSection />
       <NotesSection />
+      <PhotosSection />
       <PositionSection />
     </>
   );
