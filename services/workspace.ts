@@ -1,6 +1,10 @@
 import {createStore} from 'zustand/vanilla';
 import {recordsChanged} from '../models/api/sync';
-import type {FileStore, KeyValueStore, NetworkMonitor} from '../models/platform';
+import type {
+  FileStore,
+  KeyValueStore,
+  NetworkMonitor,
+} from '../models/platform';
 import {MINUTE, type Clock} from '../models/time';
 import {createApi, type Credentials} from './api';
 import {Emitter} from './emitter';

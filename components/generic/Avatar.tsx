@@ -32,7 +32,12 @@ export function Avatar({name, mediaId, size = 40}: Props) {
   return (
     <View aria-hidden style={[styles.avatar, circle]}>
       {mediaId ? (
-        <MediaImage id={mediaId} size="thumb" fallback={initials} style={circle} />
+        <MediaImage
+          id={mediaId}
+          size="thumb"
+          fallback={initials}
+          style={circle}
+        />
       ) : (
         initials
       )}

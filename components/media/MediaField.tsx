@@ -19,7 +19,11 @@ export function MediaField({ids, max, inDraft, onAdd, onRemove}: Props) {
   const [busy, setBusy] = useState(false);
   const add = () => {
     setBusy(true);
-    chooseAndKeep(workspace, {limit: max - ids.length, videos: inDraft, inDraft})
+    chooseAndKeep(workspace, {
+      limit: max - ids.length,
+      videos: inDraft,
+      inDraft,
+    })
       .then(onAdd, showError)
       .finally(() => setBusy(false));
   };

@@ -1,5 +1,11 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {Image, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type {MediaSize} from '../../models/media';
 import {Icon} from '../generic/Icon';
 import {useWorkspace} from '../generic/workspace';

@@ -70,6 +70,11 @@ export function MediaVideo({id, inView, style}: Props) {
 }
 
 const useStyles = themedStyles(({colors, space}) => ({
-  cover: {alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg},
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.lg,
+  },
   disc: {padding: space.lg, borderRadius: 32, backgroundColor: colors.scrim},
 }));

@@ -5,7 +5,15 @@ import type {PickedMedia} from '../../models/media';
 import {session} from '../../services/app';
 import {changeAvatar} from '../../services/media/avatar';
 import {themedStyles, useTheme} from '../../stylesheets';
-import {Avatar, Icon, Tappable, attempt, showActions, useAccount, useWorkspace} from '../generic';
+import {
+  Avatar,
+  Icon,
+  Tappable,
+  attempt,
+  showActions,
+  useAccount,
+  useWorkspace,
+} from '../generic';
 import {chooseMedia} from './picking';
 
 /** The signed-in diver's avatar, which a tap changes. */
@@ -33,7 +41,12 @@ export function OwnAvatar({size}: {size: number}) {
   const offer = () =>
     showActions([
       {icon: 'photo', label: t('media.avatar.choose'), onPress: choose},
-      {icon: 'delete', label: t('media.avatar.remove'), danger: true, onPress: () => change()},
+      {
+        icon: 'delete',
+        label: t('media.avatar.remove'),
+        danger: true,
+        onPress: () => change(),
+      },
     ]);
 
   return (

@@ -23,7 +23,10 @@ export function PhotoGrid({ids, onRemove}: Props) {
   const isVideo = (id: string) => byId[id]?.kind === 'video';
   const photos = ids.filter(id => !isVideo(id));
   const open = (id: string) =>
-    navigation.push('Photos', {ids: photos.join(), index: String(photos.indexOf(id))});
+    navigation.push('Photos', {
+      ids: photos.join(),
+      index: String(photos.indexOf(id)),
+    });
 
   return (
     <View style={styles.grid}>
@@ -34,7 +37,9 @@ export function PhotoGrid({ids, onRemove}: Props) {
             {isVideo(id) ? (
               <MediaVideo id={id} inView style={[styles.tile, styles.video]} />
             ) : (
-              <Tappable aria-label={t('media.photo', place)} onPress={() => open(id)}>
+              <Tappable
+                aria-label={t('media.photo', place)}
+                onPress={() => open(id)}>
                 <MediaImage id={id} size="thumb" style={styles.tile} />
               </Tappable>
             )}
@@ -58,7 +63,12 @@ export function PhotoGrid({ids, onRemove}: Props) {
 const useStyles = themedStyles(({colors, space, radius, touch}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -2},
   cell: {width: '25%', padding: 2},
-  tile: {aspectRatio: 1, overflow: 'hidden', borderRadius: radius, backgroundColor: colors.surface},
+  tile: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radius,
+    backgroundColor: colors.surface,
+  },
   video: {backgroundColor: colors.media},
   corner: {
     position: 'absolute',

@@ -1,6 +1,11 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutRectangle, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  View,
+  type LayoutRectangle,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {SwiperFlatList, type SwiperHandle} from 'react-native-swiper-flatlist';
 import {themedStyles} from '../../stylesheets';
 import {IconButton, Text} from '../generic';
@@ -37,7 +42,9 @@ export function Slider<Item>(props: Props<Item>) {
     <View
       style={[styles.slider, style]}
       // A hidden screen measures nothing in a browser.
-      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setFrame(layout)}>
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setFrame(layout)
+      }>
       {width > 0 && (
         <Slides key={width} index={current}>
           {index => (
@@ -47,7 +54,11 @@ export function Slider<Item>(props: Props<Item>) {
               index={index}
               windowSize={3}
               extraData={`${current} ${height}`}
-              getItemLayout={(_, i) => ({length: width, offset: width * i, index: i})}
+              getItemLayout={(_, i) => ({
+                length: width,
+                offset: width * i,
+                index: i,
+              })}
               scrollEventThrottle={50}
               // The swiper's own `onChangeIndex` stays silent in a browser.
               onScroll={({nativeEvent}) =>

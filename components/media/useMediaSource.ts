@@ -18,7 +18,10 @@ export function useMediaSource(id: string, size: MediaSize) {
         ? {key: copy, source: {uri: copy}}
         : pass === undefined
           ? undefined
-          : {key: pass + id, source: remoteSource(workspace.api, pass, id, size)},
+          : {
+              key: pass + id,
+              source: remoteSource(workspace.api, pass, id, size),
+            },
     [copy, pass, workspace, id, size],
   );
 }

@@ -1,4 +1,13 @@
-import {and, eq, inArray, isNotNull, isNull, lte, not, type SQL} from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  not,
+  type SQL,
+} from 'drizzle-orm';
 import {MEDIA_SIZES} from '../../models/media';
 import {DAY} from '../../models/time';
 import type {Context, Job} from '../context';

@@ -18,7 +18,12 @@ const refuse = (): never => {
 };
 
 const within = (side: number) =>
-  ({width: side, height: side, fit: 'inside', withoutEnlargement: true}) as const;
+  ({
+    width: side,
+    height: side,
+    fit: 'inside',
+    withoutEnlargement: true,
+  }) as const;
 
 /** Draws the photo anew, upright, which leaves all of its metadata behind. */
 export async function preparePhoto(path: string): Promise<Prepared> {

@@ -51,7 +51,9 @@ export function serveFiles(context: Context, router: Router) {
       }
       if (range) {
         const {start, end} = range;
-        reply.code(206).header('content-range', `bytes ${start}-${end}/${length}`);
+        reply
+          .code(206)
+          .header('content-range', `bytes ${start}-${end}/${length}`);
       }
       const maxAge = CACHE_LIFETIME[isOwn ? 'own' : 'others'] / SECOND;
       return reply

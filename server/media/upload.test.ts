@@ -6,7 +6,13 @@ import sharp from 'sharp';
 import {uploadMedia} from '../../models/api/media';
 import {newMediaId} from '../../models/media';
 import type {TestDiver} from '../../testing/divers';
-import {aPhoto, bytesOf, download, upload, videoPath} from '../../testing/media';
+import {
+  aPhoto,
+  bytesOf,
+  download,
+  upload,
+  videoPath,
+} from '../../testing/media';
 import {startServer, type TestServer} from '../../testing/server';
 
 let server: TestServer;
@@ -26,11 +32,19 @@ test('a photo comes back upright, in three sizes, without its position', async (
   expect(original.toString('latin1')).toMatch(PLACE);
   const stored = await upload(diver, original);
   expect(stored).toMatchObject({kind: 'photo', width: 1920, height: 2560});
-  for (const [size, height] of Object.entries({full: 2560, medium: 1280, thumb: 360})) {
+  for (const [size, height] of Object.entries({
+    full: 2560,
+    medium: 1280,
+    thumb: 360,
+  })) {
     const served = await bytesOf(download(diver, stored.id, size));
     const facts = await sharp(served).metadata();
     expect(facts).toMatchObject({format: 'jpeg', height});
-    expect([facts.exif, facts.xmp, facts.iptc]).toEqual([undefined, undefined, undefined]);
+    expect([facts.exif, facts.xmp, facts.iptc]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
     expect(served.includes('Tulamben')).toBe(false);
   }
 });
@@ -49,14 +63,22 @@ test.each([
   expect(response.headers.get('content-type')).toBe(type);
   expect(served.toString('latin1')).not.toMatch(PLACE);
   const frames = original.indexOf('mdat') + 200;
-  expect(served.subarray(frames, frames + 1000)).toEqual(original.subarray(frames, frames + 1000));
+  expect(served.subarray(frames, frames + 1000)).toEqual(
+    original.subarray(frames, frames + 1000),
+  );
 });
 
 test("a camera's own boxes and raw trailer go too", async () => {
   const box = Buffer.from('\0\0\0\x10sefdTulamben', 'latin1');
-  const original = Buffer.concat([video(), box, Buffer.from('GPS -8.27 115.59')]);
+  const original = Buffer.concat([
+    video(),
+    box,
+    Buffer.from('GPS -8.27 115.59'),
+  ]);
   const {id} = await upload(diver, original, 'video');
-  expect((await bytesOf(download(diver, id))).toString('latin1')).not.toMatch(PLACE);
+  expect((await bytesOf(download(diver, id))).toString('latin1')).not.toMatch(
+    PLACE,
+  );
 });
 
 test('ranges are served', async () => {
@@ -64,15 +86,23 @@ test('ranges are served', async () => {
   const whole = await bytesOf(download(diver, id));
   const part = await download(diver, id, 'full', {range: 'bytes=100-199'});
   expect(part.status).toBe(206);
-  expect(part.headers.get('content-range')).toBe(`bytes 100-199/${whole.length}`);
+  expect(part.headers.get('content-range')).toBe(
+    `bytes 100-199/${whole.length}`,
+  );
   expect(await bytesOf(part)).toEqual(whole.subarray(100, 200));
-  expect(await bytesOf(download(diver, id, 'full', {range: 'bytes=-9'}))).toEqual(whole.subarray(-9));
-  expect((await download(diver, id, 'full', {range: 'bytes=99999-'})).status).toBe(416);
+  expect(
+    await bytesOf(download(diver, id, 'full', {range: 'bytes=-9'})),
+  ).toEqual(whole.subarray(-9));
+  expect(
+    (await download(diver, id, 'full', {range: 'bytes=99999-'})).status,
+  ).toBe(416);
 });
 
 test('a repeat keeps the first file', async () => {
   const first = await upload(diver);
-  expect(await upload(diver, await aPhoto({width: 10}), 'photo', first.id)).toEqual(first);
+  expect(
+    await upload(diver, await aPhoto({width: 10}), 'photo', first.id),
+  ).toEqual(first);
 });
 
 test('what is not what it claims, or is over a limit, is refused by name', async () => {
@@ -81,7 +111,9 @@ test('what is not what it claims, or is over a limit, is refused by name', async
   const frame = huge.indexOf(Buffer.from([0xff, 0xc0]));
   huge.writeUInt16BE(20_000, frame + 5);
   huge.writeUInt16BE(20_000, frame + 7);
-  const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  const svg = Buffer.from(
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+  );
   for (const [content, kind, code] of [
     [svg, 'photo', 'notAPhoto'],
     [Buffer.alloc(0), 'photo', 'notAPhoto'],
@@ -93,23 +125,37 @@ test('what is not what it claims, or is over a limit, is refused by name', async
     [video('too-long.mp4'), 'video', 'videoTooLong'],
     [Buffer.alloc(50_000_001), 'photo', 'fileTooLarge'],
   ] as const) {
-    await expect(upload(diver, content, kind)).rejects.toMatchObject(refusal(code));
+    await expect(upload(diver, content, kind)).rejects.toMatchObject(
+      refusal(code),
+    );
   }
-  await expect(upload(diver, photo, 'photo', randomUUID())).rejects.toMatchObject(refusal('forbidden'));
   await expect(
-    diver.api.call(uploadMedia, {id: newMediaId(diver.id), kind: 'photo'}, {data: {}}),
+    upload(diver, photo, 'photo', randomUUID()),
+  ).rejects.toMatchObject(refusal('forbidden'));
+  await expect(
+    diver.api.call(
+      uploadMedia,
+      {id: newMediaId(diver.id), kind: 'photo'},
+      {data: {}},
+    ),
   ).rejects.toMatchObject(refusal('badRequest'));
   expect(readdirSync(join(server.dataDir, 'incoming'))).toEqual([]);
 });
 
 test('a damaged video is taken or refused, never a server error', async () => {
   const original = video('located.mov');
-  const damage = fc.array(fc.tuple(fc.nat(original.indexOf('mdat')), fc.nat(255)), {minLength: 1, maxLength: 12});
+  const damage = fc.array(
+    fc.tuple(fc.nat(original.indexOf('mdat')), fc.nat(255)),
+    {minLength: 1, maxLength: 12},
+  );
   await fc.assert(
     fc.asyncProperty(damage, async changes => {
       const damaged = Buffer.from(original);
       changes.forEach(([at, value]) => (damaged[at] = value));
-      const status = await upload(diver, damaged, 'video').then(() => 200, error => error.body.status);
+      const status = await upload(diver, damaged, 'video').then(
+        () => 200,
+        error => error.body.status,
+      );
       expect(status).toBeLessThan(500);
     }),
     {numRuns: 30},
@@ -119,7 +165,11 @@ test('a damaged video is taken or refused, never a server error', async () => {
 test('a full account takes no more', async () => {
   const full = await server.createDiver();
   await upload(full);
-  const quota = jest.replaceProperty(server.context.config, 'MEDIA_QUOTA_MB', 0.001);
+  const quota = jest.replaceProperty(
+    server.context.config,
+    'MEDIA_QUOTA_MB',
+    0.001,
+  );
   await expect(upload(full)).rejects.toMatchObject(refusal('mediaQuota'));
   quota.restore();
 });

@@ -16,4 +16,7 @@ export const remoteSource = (
   pass: string,
   id: string,
   size: MediaSize,
-) => ({uri: `${address}/api/media/${id}/${size}`, headers: {[MEDIA_PASS]: pass}});
+) => ({
+  uri: `${address}/api/media/${id}/${size}`,
+  headers: {[MEDIA_PASS]: pass},
+});

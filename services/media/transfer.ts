@@ -24,8 +24,7 @@ interface Transfer {
 }
 
 export type Outcome =
-  | {phase: 'sent' | 'waiting'}
-  | {phase: 'failed'; error: unknown};
+  {phase: 'sent' | 'waiting'} | {phase: 'failed'; error: unknown};
 
 async function sendOnce({api, files, id, kind, signal, onProgress}: Transfer) {
   const form = new FormData();

@@ -132,7 +132,13 @@ export class Uploads {
     return this.writeInTurn(async () => {
       await this.ready();
       const kept = edit(this.all()).map(
-        ({id, kind, keptAt, inDraft, sent}) => ({id, kind, keptAt, inDraft, sent}),
+        ({id, kind, keptAt, inDraft, sent}) => ({
+          id,
+          kind,
+          keptAt,
+          inDraft,
+          sent,
+        }),
       );
       await this.workspace.storage.setItem(STORAGE_KEY, JSON.stringify(kept));
       // Edited again, as progress may have moved on meanwhile.

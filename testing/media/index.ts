@@ -36,9 +36,17 @@ export async function upload(
   return diver.api.call(uploadMedia, {id, kind}, {data});
 }
 
-export const download = (diver: TestDiver, id: string, size = 'full', headers = {}) =>
+export const download = (
+  diver: TestDiver,
+  id: string,
+  size = 'full',
+  headers = {},
+) =>
   fetch(`${diver.api.address}/api/media/${id}/${size}`, {
-    headers: {authorization: `Bearer ${diver.credentials.accessToken()}`, ...headers},
+    headers: {
+      authorization: `Bearer ${diver.credentials.accessToken()}`,
+      ...headers,
+    },
   });
 
 export const bytesOf = async (response: Response | Promise<Response>) =>

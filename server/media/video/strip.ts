@@ -84,9 +84,10 @@ async function strip(file: FileHandle) {
       await file.write('free', box.start + 4, 'latin1');
     }
   }
-  const structure = boxes.map(
-    (box): Span => [box.start, isKeptWhole(box) ? box.end : box.content],
-  );
+  const structure = boxes.map((box): Span => [
+    box.start,
+    isKeptWhole(box) ? box.end : box.content,
+  ]);
   await zeroAllBut(file, [...structure, ...samples], length);
   await file.truncate(length);
 }

@@ -62,7 +62,10 @@ export function sampleSpans(bytes: Buffer, track: Box) {
   let sample = 0;
   for (let chunk = 0; chunk < offsets.readUInt32BE(4); chunk++) {
     // Each run is: its first chunk counted from 1, samples a chunk, a description.
-    while (run + 1 < runCount && runs.readUInt32BE(20 + run * 12) <= chunk + 1) {
+    while (
+      run + 1 < runCount &&
+      runs.readUInt32BE(20 + run * 12) <= chunk + 1
+    ) {
       run++;
     }
     const samples = runs.readUInt32BE(12 + run * 12);
