@@ -1,5 +1,7 @@
 import {startComments} from './comments';
+import {recordMediaOf} from './media/recordMedia';
 import {followPeople} from './people';
+import {publisherOf} from './posts/publisher';
 import {reactionsOf} from './reactions';
 import type {Workspace} from './workspace';
 
@@ -8,6 +10,8 @@ const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
   followPeople,
   reactionsOf,
   startComments,
+  recordMediaOf,
+  publisherOf,
 ];
 
 export const startBackgroundFeatures = (workspace: Workspace) =>

@@ -2,6 +2,7 @@ import {notFound} from '../../models/api/refusal';
 import {threadIdOf, type ThreadTarget} from '../../models/comments';
 import type {Db} from '../db';
 import {diveHost} from '../dives/host';
+import {postHost} from '../posts/host';
 import type {Audience} from './audience';
 
 /** A dive or a post, as one viewer meets it. */
@@ -32,6 +33,7 @@ export interface ThreadHost {
 
 export const HOSTS: Partial<Record<ThreadTarget['targetType'], ThreadHost>> = {
   dive: diveHost,
+  post: postHost,
 };
 
 export async function findThread(
