@@ -44,14 +44,14 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   serverEnv: [{}, {scope: 'worker', option: true}],
 
   server: [
-    async ({serverEnv}, use) => {
+    async ({serverEnv}, provide) => {
       const dataDir = mkdtempSync(join(tmpdir(), 'dive-log-e2e-'));
       const {url, stop} = await spawnServer({
         DATA_DIR: dataDir,
         DATABASE_URL: 'memory',
         ...serverEnv,
       });
-      await use({
+      await provide({
         url,
         dataDir,
         mailedLink: async (address, path) =>
@@ -63,14 +63,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     {scope: 'worker', timeout: 180_000},
   ],
 
-  baseURL: ({server}, use) => use(server.url),
+  baseURL: ({server}, provide) => provide(server.url),
 
-  apiDiver: ({server}, use) => use(name => createDiver(server.url, name)),
+  apiDiver: ({server}, provide) =>
+    provide(name => createDiver(server.url, name)),
 
-  openDiver: async ({browser, server, apiDiver}, use) => {
+  openDiver: async ({browser, server, apiDiver}, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaught: string[] = [];
-    await use(async (who, path = '/') => {
+    await provide(async (who, path = '/') => {
       const diver = typeof who === 'object' ? who : await apiDiver(who);
       const localStorage = [
         {name: 'session', value: JSON.stringify(diver.savedSession)},
@@ -98,7 +99,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     expect(uncaught, 'uncaught errors in the app').toEqual([]);
   },
 
-  diver: async ({openDiver}, use) => use(await openDiver()),
+  diver: async ({openDiver}, provide) => provide(await openDiver()),
 });
 
 /** Screens below the one in front stay in the page, hidden; this skips them. */

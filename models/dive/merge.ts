@@ -63,7 +63,9 @@ export const isBlankTank = (tank: Tank) =>
   TANK_FIELDS.every(field => tank[field] === undefined);
 
 /** A dive's tanks, also when only the first one's summary fields are filled. */
-export const tanksOf = (dive: DiveDetails): Tank[] =>
+export const tanksOf = (
+  dive: Partial<Pick<Dive, 'tanks' | 'gasO2Pct' | 'startBar' | 'endBar'>>,
+): Tank[] =>
   (dive.tanks?.length
     ? dive.tanks
     : [{o2Pct: dive.gasO2Pct, startBar: dive.startBar, endBar: dive.endBar}]

@@ -2,7 +2,7 @@ import equal from 'fast-deep-equal';
 import {parseDecimal} from '../decimal';
 import {diveSchemaAt, durationFields, type Dive} from '../dive';
 import {gasFields, type Tank} from '../dive/tank';
-import {tanksOf} from '../logbook/gas';
+import {tanksOf} from '../dive/merge';
 import type {Problem} from '../problem';
 import {storable} from '../text';
 import {UNITS, type Quantity, type UnitSystem} from '../units';
@@ -64,8 +64,6 @@ function readDuration(text: string) {
 }
 
 const optionalText = (text: string) => storable(text).trim() || undefined;
-const isFilled = (tank: Tank) =>
-  Object.values(tank).some(value => value !== undefined);
 
 const schema = diveSchemaAt(() => Date.now());
 
@@ -124,6 +122,6 @@ export function readDiveForm(
   const dive =
     tanksKept && 'updatedAt' in opened
       ? data
-      : {...data, ...gasFields(tanksOf(data).filter(isFilled))};
+      : {...data, ...gasFields(tanksOf(data))};
   return {dive};
 }

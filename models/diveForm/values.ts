@@ -1,6 +1,6 @@
 import type {Dive} from '../dive';
 import type {Tank} from '../dive/tank';
-import {tanksOf} from '../logbook/gas';
+import {tanksOf} from '../dive/merge';
 import {
   UNITS,
   roundTo,

@@ -1,24 +1,9 @@
 import {durationSeconds, type Dive} from '../dive';
+import {tanksOf} from '../dive/merge';
 import type {Sample} from '../dive/profile';
 import type {Tank} from '../dive/tank';
 
 const METRES_PER_BAR = 10;
-
-type GasFields = Partial<
-  Pick<Dive, 'tanks' | 'gasO2Pct' | 'startBar' | 'endBar'>
->;
-
-/** A dive's tanks, counting bare gas fields as one. */
-export function tanksOf({
-  tanks = [],
-  gasO2Pct,
-  startBar,
-  endBar,
-}: GasFields): Tank[] {
-  const bare =
-    tanks.length === 0 && (gasO2Pct ?? startBar ?? endBar) !== undefined;
-  return bare ? [{o2Pct: gasO2Pct, startBar, endBar}] : tanks;
-}
 
 export const usedBar = ({startBar, endBar}: Tank) =>
   startBar === undefined || endBar === undefined
@@ -48,7 +33,8 @@ function underwater(samples: readonly Sample[], durationSec: number) {
  * depth, or if a tank was breathed from whose size is unknown.
  */
 export function surfaceGasRate(
-  dive: GasFields & Pick<Dive, 'avgDepthM' | 'durationMin' | 'durationSec'>,
+  dive: Parameters<typeof tanksOf>[0] &
+    Pick<Dive, 'avgDepthM' | 'durationMin' | 'durationSec'>,
   samples: readonly Sample[] = [],
 ) {
   const seconds = durationSeconds(dive);

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Tank} from '../../../models/dive/tank';
-import {mixOf, tanksOf, usedBar} from '../../../models/logbook/gas';
+import {tanksOf} from '../../../models/dive/merge';
+import {mixOf, usedBar} from '../../../models/logbook/gas';
 import {
   Card,
   Icon,
