@@ -6,9 +6,9 @@ import {planImport, resolveImport} from '../../formats/plan';
 import {readLogbooks} from '../../formats/read';
 import {writeUddf} from '../../formats/uddf/writer';
 import type {Dive} from '../../models/dive';
-import {unpackSamples} from '../../models/dive/profile';
 import type {ReadableFile} from '../../models/files';
 import {gearName, type Gear} from '../../models/gear';
+import {samplesJson} from './samplesJson';
 
 const USAGE = 'usage: dive-log-social convert FILE... --to json|uddf [-o OUT]';
 const CHUNK_BYTES = 98_304;
@@ -74,11 +74,10 @@ async function writeJson(conversion: Conversion, write: Write) {
   for (const [i, {dive, packed}] of dives.entries()) {
     // Ids are made up at each run, so the output would never repeat with them.
     const {id, updatedAt, profile, gearIds, ...fields} = dive;
-    text += `${i ? ',' : ''}\n${JSON.stringify({
-      ...fields,
-      gear: gearIds.map(gearId => names.get(gearId)),
-      samples: packed && unpackSamples(packed),
-    })}`;
+    const gear = gearIds.map(gearId => names.get(gearId));
+    const summary = JSON.stringify({...fields, gear}).slice(0, -1);
+    const samples = packed ? `,"samples":${samplesJson(packed)}` : '';
+    text += `${i ? ',' : ''}\n${summary}${samples}}`;
     if (text.length >= WRITE_LENGTH) {
       await write(text);
       text = '';
