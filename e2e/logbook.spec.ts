@@ -188,3 +188,24 @@ test.describe(() => {
     await expect(row(page, 'House Reef')).toBeVisible();
   });
 });
+
+test('logbook: a dive opened from another tab can be logged again, with its site and mix', async ({
+  diver: {page, api},
+}) => {
+  await pushDive(api, {
+    notes: 'Only this once',
+    tanks: [{o2Pct: 32, volumeL: 12}],
+  });
+  await openTab(page, 'Profile');
+  await button(page, 'Statistics').click();
+  await button(page, /^Deepest/).click();
+  await choose(page, 'Log another like this');
+  await field(page, 'Max depth (m)').fill('12');
+  await field(page, 'Duration (min)').fill('50');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', {name: 'Dive #2'})).toBeVisible();
+  await expect(shownText(page, 'EAN32 · 12 L')).toBeVisible();
+  await expect(shownText(page, 'Only this once')).toBeHidden();
+  await page.goBack();
+  await expect(page.getByRole('heading', {name: 'Statistics'})).toBeVisible();
+});
