@@ -1,5 +1,6 @@
 import {startComments} from './comments';
 import {recordMediaOf} from './media/recordMedia';
+import {logbookOf} from './logbook';
 import {followPeople} from './people';
 import {publisherOf} from './posts/publisher';
 import {reactionsOf} from './reactions';
@@ -7,6 +8,7 @@ import type {Workspace} from './workspace';
 
 /** What must run for a signed-in diver whichever screen is open. */
 const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
+  logbookOf,
   followPeople,
   reactionsOf,
   startComments,
