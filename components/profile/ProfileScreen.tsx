@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmEmailNotice} from '../account/ConfirmEmailNotice';
+import {Achievements} from '../certifications/Achievements';
 import {ListRow, RecordsGate, Screen, Stack, useAccount} from '../generic';
 import {TotalsBand} from '../logbook/Figures';
 import {useDives} from '../logbook/useDives';
@@ -17,6 +18,7 @@ export function ProfileScreen() {
       <Identity />
       <RecordsGate>
         <TotalsBand totals={totals} />
+        <Achievements />
       </RecordsGate>
       {!emailConfirmed && (
         <Stack padded>

@@ -10,6 +10,7 @@ type PlainScreen = {
 export const PROFILE_LINKS = [
   {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
   {screen: 'Gear', icon: 'mask', title: 'gear.title'},
+  {screen: 'Certifications', icon: 'card', title: 'certifications.title'},
   {screen: 'Import', icon: 'download', title: 'transfer.import.title'},
   {screen: 'Export', icon: 'share', title: 'transfer.export.title'},
   {screen: 'FindDivers', icon: 'search', title: 'people.search.title'},

@@ -23,5 +23,5 @@ export type Certification = z.output<typeof certificationFields>;
 export const certificationSchemaAt = (now: Clock) =>
   certificationFields.refine(
     card => card.issuedOn <= latestDay(now()),
-    rule('inFuture', 'must not be in the future', 'issuedOn'),
+    rule('certifiedInFuture', 'must not be in the future', 'issuedOn'),
   );
