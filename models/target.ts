@@ -1,7 +1,12 @@
 import {z} from 'zod';
 
 export const REACTABLE_TYPES = ['message', 'comment', 'dive', 'post'] as const;
-export const TARGET_TYPES = [...REACTABLE_TYPES, 'diver', 'page'] as const;
+export const TARGET_TYPES = [
+  ...REACTABLE_TYPES,
+  'diver',
+  'page',
+  'site',
+] as const;
 
 /** Anything that can be reported, or that a notification can be about. */
 export const targetSchema = z.object({

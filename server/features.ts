@@ -10,6 +10,10 @@ import {notificationsFeature} from './notifications';
 import {peopleFeature} from './people';
 import {reactionsFeature} from './reactions';
 import {syncFeature} from './sync';
+import {pagesFeature} from './pages';
+import {postsFeature} from './posts';
+import {mediaFeature} from './media';
+import {sitesFeature} from './sites';
 
 export const FEATURES: Feature[] = [
   limitsFeature,
@@ -23,4 +27,8 @@ export const FEATURES: Feature[] = [
   exportFeature,
   divesFeature,
   commentsFeature,
+  pagesFeature,
+  postsFeature,
+  mediaFeature,
+  sitesFeature,
 ];

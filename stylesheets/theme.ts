@@ -36,6 +36,9 @@ const lightColors = {
   profileBottom: '#88cee8',
   grid: '#d3dade',
   temperature: '#d0281e',
+  /** The browser's map. */
+  sea: '#d6edf8',
+  land: '#f7f4ec',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -64,6 +67,8 @@ const darkColors: Record<ColorName, string> = {
   profileBottom: '#1b6a90',
   grid: '#2e373c',
   temperature: '#ff7468',
+  sea: '#0b1f2a',
+  land: '#22292d',
 };
 
 const shared = {

@@ -1,5 +1,6 @@
 import {and, eq} from 'drizzle-orm';
 import {forbidden, notFound} from '../../models/api/refusal';
+import type {PageRole} from '../../models/page';
 import type {Db} from '../db';
 import {pageFollows, pageStaff, pageSummaryColumns, pages} from './tables';
 
@@ -48,3 +49,25 @@ export const isPageFollow = (pageId: string, diverId: string) =>
 
 export const followsPage = async (db: Db, pageId: string, diverId: string) =>
   (await db.$count(pageFollows, isPageFollow(pageId, diverId))) > 0;
+
+/**
+ * Runs a change with the page locked, so that the caller's role, which is read
+ * after the lock, cannot change before it commits.
+ */
+export const changePage = <Result>(
+  db: Db,
+  {id, diverId, needs}: {id: string; diverId: string; needs: PageRole},
+  change: (tx: Db, role: PageRole) => Promise<Result>,
+) =>
+  db.transaction(async tx => {
+    await tx
+      .select({id: pages.id})
+      .from(pages)
+      .where(eq(pages.id, id))
+      .for('no key update');
+    const {role} = await requireStaff(tx, id, diverId);
+    if (needs === 'owner' && role !== 'owner') {
+      throw forbidden('Only the owner of the page may do that.');
+    }
+    return change(tx, role!);
+  });

@@ -11,6 +11,7 @@ import {
 import type {PageKind, PageRole} from '../../models/page';
 import {ownerColumn} from '../accounts/tables';
 import {moment} from '../db/columns';
+import {records} from '../sync/tables';
 
 export const pages = pgTable('pages', {
   id: uuid().primaryKey(),
@@ -67,5 +68,19 @@ export const pageFollows = pgTable(
   table => [
     primaryKey({columns: [table.followerId, table.pageId]}),
     index().on(table.pageId),
+  ],
+);
+
+export const pageDives = pgTable(
+  'page_dives',
+  {
+    pageId: pageColumn().notNull(),
+    diveId: uuid()
+      .notNull()
+      .references(() => records.id, {onDelete: 'cascade'}),
+  },
+  table => [
+    primaryKey({columns: [table.pageId, table.diveId]}),
+    index().on(table.diveId),
   ],
 );

@@ -7,6 +7,7 @@ import {settings} from '../db/tables';
 import {filesAt, isUrl} from './import/files';
 import {serveSites} from './routes';
 import {loadStarterList} from './starter';
+import {siteTarget} from './target';
 
 // The readers and the country borders load only when there is a file to read.
 const importer = () => import('./import');
@@ -71,4 +72,5 @@ export const sitesFeature: Feature = {
     }
   },
   commands: [importCommand],
+  targets: {site: siteTarget},
 };

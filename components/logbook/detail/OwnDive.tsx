@@ -7,6 +7,7 @@ import {useDives} from '../useDives';
 import {useSamples} from '../useSamples';
 import {DiveBody} from './DiveBody';
 import {DiveNotices} from './DiveNotices';
+import {DivePin} from '../../sites/DivePin';
 
 /** One of the diver's own dives, with all that only its owner sees. */
 export function OwnDive({dive}: {dive: Dive}) {
@@ -22,6 +23,7 @@ export function OwnDive({dive}: {dive: Dive}) {
         samples={samples.data}
         surfaceIntervalSec={earlier && surfaceIntervalSec(earlier, dive)}>
         <DiveGear gearIds={dive.gearIds} />
+        <DivePin dive={dive} />
         {samples.isError && (
           <Notice icon="offline" message={t('logbook.profile.unavailable')} />
         )}

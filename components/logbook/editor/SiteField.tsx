@@ -1,13 +1,17 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_NAME_LENGTH} from '../../../models/dive';
-import {Stack} from '../../generic';
+import {IconButton, Stack} from '../../generic';
 import {TextField} from '../../generic/form';
+import {SiteMatches, SitePicker} from '../../sites/SitePicker';
 import {useDiveForm} from './Section';
 import {Suggestions} from './Suggestions';
 
 export function SiteField({isNew}: {isNew: boolean}) {
   const {t} = useTranslation();
   const {values, initialValues, setValues} = useDiveForm();
+  const [typing, setTyping] = useState(false);
+  const [browsing, setBrowsing] = useState(false);
 
   const setSite = (siteNameFree: string, siteId?: string) => {
     // A new dive's position came with the site that is being replaced.
@@ -23,6 +27,12 @@ export function SiteField({isNew}: {isNew: boolean}) {
     });
   };
 
+  const pick = ({name, id}: {name: string; id?: string}) => {
+    setSite(name, id);
+    setTyping(false);
+  };
+  const typed = values.siteNameFree;
+
   return (
     <Stack gap="xs">
       <TextField
@@ -31,14 +41,33 @@ export function SiteField({isNew}: {isNew: boolean}) {
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
-        onChangeText={setSite}
+        onChangeText={name => {
+          setSite(name);
+          setTyping(name.trim().length > 1);
+        }}
+        trailing={
+          <IconButton
+            icon="pin"
+            color={values.siteId ? 'accent' : 'muted'}
+            label={t('sites.picker.title')}
+            onPress={() => setBrowsing(true)}
+          />
+        }
       />
       <Suggestions
         facet="site"
         typed={values.siteNameFree}
         taken={[values.siteNameFree]}
-        onPick={({value, dives}) => setSite(value, dives[0]?.siteId)}
+        onPick={({value, dives}) => pick({name: value, id: dives[0]?.siteId})}
       />
+      {typing && <SiteMatches typed={typed} onPick={pick} />}
+      {browsing && (
+        <SitePicker
+          typed={values.siteId ? '' : typed}
+          onPick={pick}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
     </Stack>
   );
 }

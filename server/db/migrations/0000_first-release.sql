@@ -174,6 +174,12 @@ CREATE TABLE "notifications" (
 	"alerted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "page_dives" (
+	"page_id" uuid NOT NULL,
+	"dive_id" uuid NOT NULL,
+	CONSTRAINT "page_dives_page_id_dive_id_pk" PRIMARY KEY("page_id","dive_id")
+);
+--> statement-breakpoint
 CREATE TABLE "page_follows" (
 	"follower_id" uuid NOT NULL,
 	"page_id" uuid NOT NULL,
@@ -324,6 +330,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_accounts_id_fk" FOREIGN 
 ALTER TABLE "notification_acts" ADD CONSTRAINT "notification_acts_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_acts" ADD CONSTRAINT "notification_acts_actor_id_accounts_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_accounts_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_dives" ADD CONSTRAINT "page_dives_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "page_dives" ADD CONSTRAINT "page_dives_dive_id_records_id_fk" FOREIGN KEY ("dive_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "page_follows" ADD CONSTRAINT "page_follows_follower_id_accounts_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "page_follows" ADD CONSTRAINT "page_follows_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "page_staff" ADD CONSTRAINT "page_staff_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +372,7 @@ CREATE INDEX "notification_acts_notification_id_acted_at_index" ON "notification
 CREATE INDEX "notification_acts_actor_id_index" ON "notification_acts" USING btree ("actor_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_recipient_id_group_key_index" ON "notifications" USING btree ("recipient_id","group_key");--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_updated_at_id_index" ON "notifications" USING btree ("recipient_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "page_dives_dive_id_index" ON "page_dives" USING btree ("dive_id");--> statement-breakpoint
 CREATE INDEX "page_follows_page_id_index" ON "page_follows" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "page_staff_diver_id_index" ON "page_staff" USING btree ("diver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_owner_a_page" ON "page_staff" USING btree ("page_id") WHERE role = 'owner';--> statement-breakpoint
