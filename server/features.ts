@@ -5,9 +5,11 @@ import type {Feature} from './context';
 import {divesFeature} from './dives';
 import {exportFeature} from './export';
 import {limitsFeature} from './limits';
+import {mediaFeature} from './media';
 import {moderationFeature} from './moderation';
 import {notificationsFeature} from './notifications';
 import {peopleFeature} from './people';
+import {postsFeature} from './posts';
 import {reactionsFeature} from './reactions';
 import {syncFeature} from './sync';
 import {pagesFeature} from './pages';
@@ -31,4 +33,6 @@ export const FEATURES: Feature[] = [
   postsFeature,
   mediaFeature,
   sitesFeature,
+  postsFeature,
+  mediaFeature,
 ];
