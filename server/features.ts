@@ -13,8 +13,6 @@ import {postsFeature} from './posts';
 import {reactionsFeature} from './reactions';
 import {syncFeature} from './sync';
 import {pagesFeature} from './pages';
-import {postsFeature} from './posts';
-import {mediaFeature} from './media';
 import {sitesFeature} from './sites';
 
 export const FEATURES: Feature[] = [
@@ -33,6 +31,4 @@ export const FEATURES: Feature[] = [
   postsFeature,
   mediaFeature,
   sitesFeature,
-  postsFeature,
-  mediaFeature,
 ];
