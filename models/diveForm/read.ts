@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 import {parseDecimal} from '../decimal';
 import {diveSchemaAt, durationFields, type Dive} from '../dive';
-import {gasFields, type Tank} from '../dive/tank';
+import {gasFields} from '../dive/tank';
 import {tanksOf} from '../dive/merge';
 import type {Problem} from '../problem';
 import {storable} from '../text';
