@@ -114,3 +114,34 @@ test('certifications: a card entered offline shows progress, an achievement, and
   await button(page, 'Undo').click();
   await expect(button(page, /PADI Rescue/)).toBeVisible();
 });
+
+test("certifications: a card's photo reaches its owner's other device and no one else", async ({
+  openDiver,
+  apiDiver,
+}) => {
+  const diver = await openDiver('Reef Diver', '/certifications');
+  await holdBeforeCamera(diver.page, await photographCard('SSI'));
+  await button(diver.page, 'Scan card').click();
+  await button(diver.page, 'Take photo').click();
+  await expect(field(diver.page, 'Level')).toHaveValue('Open Water', READING);
+  const uploaded = diver.page.waitForResponse(
+    response =>
+      response.url().includes('/media') &&
+      response.request().method() !== 'GET' &&
+      response.ok(),
+  );
+  await button(diver.page, 'Save').click();
+  await uploaded;
+
+  const {page} = await openDiver(diver, '/certifications');
+  const shown = page.waitForResponse(/\/media\/.*\/medium/);
+  await button(page, /SSI Open Water/).click();
+  const photo = await shown;
+  expect(photo.status()).toBe(200);
+
+  const stranger = await apiDiver('Wreck Diver');
+  const refused = await fetch(photo.url().replace(/\?.*/, ''), {
+    headers: {authorization: `Bearer ${stranger.savedSession.accessToken}`},
+  });
+  expect(refused.status).toBe(404);
+});

@@ -5,7 +5,7 @@ const FILL = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
+  objectFit: 'contain',
 } as const;
 
 // Async, so that a page served without TLS, which has no `mediaDevices`, rejects too.
