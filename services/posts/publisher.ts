@@ -1,36 +1,24 @@
 import {createStore} from 'zustand/vanilla';
-import {
-  deletePost,
-  listFeed,
-  listPosts,
-  newPostSchema,
-  publishPost,
-} from '../../models/api/posts';
+import {deletePost, newPostSchema, publishPost} from '../../models/api/posts';
 import {parseOrRefuse} from '../../models/api/refusal';
 import {Unreachable} from '../api/errors';
 import {uploadsOf} from '../media/uploads';
-import {endpointKey} from '../queries';
 import {perWorkspace} from '../workspace';
 import {draftsOf, type Draft} from './drafts';
+import {refreshLists} from './lists';
 
 export type Progress =
   {phase: 'sending' | 'waiting'} | {phase: 'failed'; error: unknown};
 
 /** Publishes submitted drafts, each once all of its media is up. */
 export const publisherOf = perWorkspace(workspace => {
-  const {api, queries, records, sync} = workspace;
+  const {api, records, sync} = workspace;
   const drafts = draftsOf(workspace);
   const uploads = uploadsOf(workspace);
   const state = createStore<Record<string, Progress | undefined>>(() => ({}));
 
   const submitted = async () =>
     (await drafts.all()).filter(draft => draft.submitted);
-  const refreshLists = () =>
-    Promise.all(
-      [endpointKey(listFeed), endpointKey(listPosts)].map(queryKey =>
-        queries.invalidateQueries({queryKey}),
-      ),
-    );
 
   async function deliver(draft: Draft): Promise<Progress | undefined> {
     const isWanted = async () =>
@@ -48,7 +36,7 @@ export const publisherOf = perWorkspace(workspace => {
     }
     if (await isWanted()) {
       await api.call(publishPost, newPostSchema.parse(draft));
-      await refreshLists();
+      await refreshLists(workspace);
       await drafts.discard(draft.id);
     }
     return undefined;
@@ -95,7 +83,7 @@ export const publisherOf = perWorkspace(workspace => {
       // If the reply to publishing was lost, the draft would bring it back.
       await drafts.discard(id);
       await api.call(deletePost, {id});
-      await refreshLists();
+      await refreshLists(workspace);
     },
   };
 });
