@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {OfferRows} from '../buddies/OfferRows';
 import {Badge, ListRow} from '../generic';
 import {useAppNavigation} from '../navigation';
 import {useUnreadNotifications} from './useNoticeCount';
@@ -16,6 +17,7 @@ export function InboxNotices() {
         trailing={<Badge count={unread} />}
         onPress={() => navigation.push('Notifications')}
       />
+      <OfferRows />
     </>
   );
 }

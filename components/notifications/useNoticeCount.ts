@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {countUnreadNotifications} from '../../models/api/notifications';
 import {endpointQuery} from '../../services/queries';
+import {useOffers} from '../buddies/useOffers';
 import {useWorkspace} from '../generic';
 
 export const useUnreadNotifications = () =>
@@ -8,4 +9,4 @@ export const useUnreadNotifications = () =>
     ?.count ?? 0;
 
 /** What the Inbox's badge counts besides messages. */
-export const useNoticeCount = () => useUnreadNotifications();
+export const useNoticeCount = () => useUnreadNotifications() + useOffers().length;

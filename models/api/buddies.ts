@@ -70,6 +70,14 @@ export const inviteBuddy = endpoint({
   output: byId,
 });
 
+export const acceptInvitations = endpoint({
+  method: 'POST',
+  path: '/invitations/accept',
+  summary: 'Take up the invitations to an address that was already confirmed',
+  input: z.object({token: requiredText(1000)}),
+  output: nothing,
+});
+
 export const saveBuddyGroup = endpoint({
   method: 'PUT',
   path: '/buddy-groups/:id',

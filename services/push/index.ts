@@ -3,6 +3,7 @@ import {
   notificationNew,
   type Notification,
 } from '../../models/api/notifications';
+import {shareNew} from '../../models/api/shares';
 import {Emitter} from '../emitter';
 import type {Workspace} from '../workspace';
 
@@ -32,6 +33,7 @@ export function localPushGateway(workspace: Workspace): PushGateway {
     async register() {
       stop();
       stops = [
+        realtime.on(shareNew, ({id, from, dive}) => messages.emit({type: 'share', from, path: `/shares/${id}`, excerpt: dive.siteNameFree ?? ''})),
         realtime.on(notificationNew, ({notification, isQuiet}) => {
           const {path, actor: from, excerpt} = notification;
           if (!isQuiet) {
