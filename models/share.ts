@@ -9,11 +9,30 @@ export const SHARE_LIFETIME = 30 * DAY;
 
 /** Names what goes, so that a field added to dives is private until listed here. */
 export const sharedFields = diveFields.pick({
-  startAt: true, utcOffsetMin: true, siteId: true, siteNameFree: true, lat: true, lng: true,
-  maxDepthM: true, avgDepthM: true, durationMin: true, durationSec: true, waterTempC: true,
-  visibilityM: true, current: true, entry: true, gasO2Pct: true, startBar: true, endBar: true,
-  tanks: true, weightKg: true, buddyProfileIds: true, buddyNames: true, marineLife: true,
-  rating: true, profile: true,
+  startAt: true,
+  utcOffsetMin: true,
+  siteId: true,
+  siteNameFree: true,
+  lat: true,
+  lng: true,
+  maxDepthM: true,
+  avgDepthM: true,
+  durationMin: true,
+  durationSec: true,
+  waterTempC: true,
+  visibilityM: true,
+  current: true,
+  entry: true,
+  gasO2Pct: true,
+  startBar: true,
+  endBar: true,
+  tanks: true,
+  weightKg: true,
+  buddyProfileIds: true,
+  buddyNames: true,
+  marineLife: true,
+  rating: true,
+  profile: true,
 });
 export type SharedFields = z.output<typeof sharedFields>;
 

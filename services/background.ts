@@ -1,3 +1,4 @@
+import {followBuddies} from './buddies/list';
 import {startComments} from './comments';
 import {recordMediaOf} from './media/recordMedia';
 import {logbookOf} from './logbook';
@@ -10,6 +11,7 @@ import type {Workspace} from './workspace';
 const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
   logbookOf,
   followPeople,
+  followBuddies,
   reactionsOf,
   startComments,
   recordMediaOf,

@@ -3,6 +3,7 @@ import {Linking} from 'react-native';
 import {useStore} from 'zustand';
 import {createStore} from 'zustand/vanilla';
 import {parseAccountLink, type AccountLink} from '../../models/accountLink';
+import {acceptInvitations} from '../../models/api/buddies';
 import {session} from '../../services/app';
 import type {SessionState} from '../../services/session';
 import {i18next} from '../../translation';
@@ -41,6 +42,11 @@ export function useAccountLink(state: SessionState) {
       attempt(async () => {
         await session.confirmEmail(link.token);
         showToast(i18next.t('account.confirm.done'));
+      });
+    } else if (isForThisAccount && link.kind === 'join' && account.profile) {
+      attempt(async () => {
+        await session.api.call(acceptInvitations, {token: link.token});
+        showToast(i18next.t('buddies.invite.accepted'));
       });
     }
   }, [link, account]);

@@ -6,7 +6,9 @@ import {DiveEditor} from '../logbook/editor/DiveEditor';
 import {openScreen, type ScreenProps} from '../navigation';
 import {useOffer} from './useOffers';
 
-export function AcceptShareScreen({route: {params}}: ScreenProps<'AcceptShare'>) {
+export function AcceptShareScreen({
+  route: {params},
+}: ScreenProps<'AcceptShare'>) {
   const {t} = useTranslation();
   const workspace = useWorkspace();
   const query = useOffer(params.id);
@@ -30,7 +32,10 @@ export function AcceptShareScreen({route: {params}}: ScreenProps<'AcceptShare'>)
       title={title}
       draftKey={`share/${id}`}
       attachment={saved() ? undefined : (packedProfile ?? undefined)}
-      open={() => saved() ?? startDive(workspace, {...dive, id, importSource: 'buddyShare'})}
+      open={() =>
+        saved() ??
+        startDive(workspace, {...dive, id, importSource: 'buddyShare'})
+      }
       onSaved={() => openScreen('Dive', {id})}
     />
   );

@@ -3,7 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {addBuddy, type BuddyGroup} from '../../models/api/buddies';
 import {buddiesIn} from '../../services/buddies/list';
-import {Button, EmptyState, ListRow, OfflineBanner, QueryView, Screen, SectionHeading, Stack, Text, attempt} from '../generic';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  SectionHeading,
+  Stack,
+  Text,
+  attempt,
+} from '../generic';
 import {DiverPicker} from '../people/DiverPicker';
 import {BuddyRow} from './BuddyRow';
 import {GroupSheet} from './GroupSheet';
@@ -18,8 +29,17 @@ export function BuddiesScreen() {
   const close = () => setSheet(undefined);
   const buttons = (
     <>
-      <Button icon="personAdd" label={t('buddies.add')} onPress={() => setSheet('add')} />
-      <Button kind="secondary" icon="mail" label={t('buddies.invite.action')} onPress={() => setSheet('invite')} />
+      <Button
+        icon="personAdd"
+        label={t('buddies.add')}
+        onPress={() => setSheet('add')}
+      />
+      <Button
+        kind="secondary"
+        icon="mail"
+        label={t('buddies.invite.action')}
+        onPress={() => setSheet('invite')}
+      />
     </>
   );
   return (
@@ -27,7 +47,10 @@ export function BuddiesScreen() {
       <QueryView query={list}>
         {({links, groups}) =>
           links.length + groups.length === 0 ? (
-            <EmptyState icon="people" title={t('buddies.none')} message={t('buddies.noneHint')}>
+            <EmptyState
+              icon="people"
+              title={t('buddies.none')}
+              message={t('buddies.noneHint')}>
               {buttons}
             </EmptyState>
           ) : (
@@ -47,11 +70,20 @@ export function BuddiesScreen() {
                   key={group.id}
                   icon="people"
                   title={group.name}
-                  subtitle={t('buddies.groups.members', {count: group.memberLinkIds.length})}
+                  subtitle={t('buddies.groups.members', {
+                    count: group.memberLinkIds.length,
+                  })}
                   onPress={() => setSheet(group)}
                 />
               ))}
-              <ListRow icon="add" chevron={false} title={t('buddies.groups.create')} onPress={() => setSheet({id: uuid(), name: '', memberLinkIds: []})} />
+              <ListRow
+                icon="add"
+                chevron={false}
+                title={t('buddies.groups.create')}
+                onPress={() =>
+                  setSheet({id: uuid(), name: '', memberLinkIds: []})
+                }
+              />
             </>
           )
         }
@@ -65,7 +97,13 @@ export function BuddiesScreen() {
         />
       )}
       {sheet === 'invite' && <InviteSheet onClose={close} />}
-      {typeof sheet === 'object' && <GroupSheet group={sheet} links={list.data?.links ?? []} onClose={close} />}
+      {typeof sheet === 'object' && (
+        <GroupSheet
+          group={sheet}
+          links={list.data?.links ?? []}
+          onClose={close}
+        />
+      )}
     </Screen>
   );
 }

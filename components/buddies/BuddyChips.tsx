@@ -16,12 +16,21 @@ interface Props {
 export function BuddyChips({typed, takenIds, onPick}: Props) {
   const wanted = foldText(typed.trim());
   const offered = buddiesIn(useBuddyList().data)
-    .filter(({id, displayName, handle}) => !takenIds.includes(id) && foldText(`${displayName} @${handle}`).includes(wanted))
+    .filter(
+      ({id, displayName, handle}) =>
+        !takenIds.includes(id) &&
+        foldText(`${displayName} @${handle}`).includes(wanted),
+    )
     .slice(0, MAX_OFFERED);
   return offered.length === 0 ? null : (
     <ChipRow>
       {offered.map(diver => (
-        <Chip key={diver.id} icon="personAdd" label={diver.displayName} onPress={() => onPick(diver)} />
+        <Chip
+          key={diver.id}
+          icon="personAdd"
+          label={diver.displayName}
+          onPress={() => onPick(diver)}
+        />
       ))}
     </ChipRow>
   );

@@ -1,6 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {removeBuddy, setDefaultBuddy, type BuddyLink} from '../../models/api/buddies';
-import {Chip, IconButton, ListRow, Row, attempt, confirm, showActions} from '../generic';
+import {
+  removeBuddy,
+  setDefaultBuddy,
+  type BuddyLink,
+} from '../../models/api/buddies';
+import {
+  Chip,
+  IconButton,
+  ListRow,
+  Row,
+  attempt,
+  confirm,
+  showActions,
+} from '../generic';
 import {useAppNavigation} from '../navigation';
 import {DiverRow} from '../people/DiverRow';
 import {useInvite} from './InviteSheet';
@@ -17,7 +29,9 @@ export function BuddyRow({link}: {link: BuddyLink}) {
   const remove = async () => {
     const agreed = await confirm({
       title: t('buddies.removeQuestion', {name}),
-      message: t(diver ? 'buddies.removeEffect' : 'buddies.invite.removeEffect'),
+      message: t(
+        diver ? 'buddies.removeEffect' : 'buddies.invite.removeEffect',
+      ),
       confirmLabel: t('common.remove'),
       danger: true,
     });
@@ -26,15 +40,38 @@ export function BuddyRow({link}: {link: BuddyLink}) {
   const openMenu = () =>
     showActions(
       [
-        !diver && {icon: 'send', label: t('buddies.invite.resend'), onPress: () => invite(name)},
-        {icon: 'delete', label: t('common.remove'), danger: true, onPress: remove},
+        !diver && {
+          icon: 'send',
+          label: t('buddies.invite.resend'),
+          onPress: () => invite(name),
+        },
+        {
+          icon: 'delete',
+          label: t('common.remove'),
+          danger: true,
+          onPress: remove,
+        },
       ],
       name,
     );
-  const menu = <IconButton icon="more" color="muted" label={t('buddies.actionsFor', {name})} onPress={openMenu} />;
+  const menu = (
+    <IconButton
+      icon="more"
+      color="muted"
+      label={t('buddies.actionsFor', {name})}
+      onPress={openMenu}
+    />
+  );
 
   if (!diver) {
-    return <ListRow icon="mail" title={name} subtitle={t('buddies.invite.pending')} action={menu} />;
+    return (
+      <ListRow
+        icon="mail"
+        title={name}
+        subtitle={t('buddies.invite.pending')}
+        action={menu}
+      />
+    );
   }
   return (
     <DiverRow
@@ -49,7 +86,11 @@ export function BuddyRow({link}: {link: BuddyLink}) {
             label={t('buddies.default')}
             icon={isDefault ? 'check' : undefined}
             selected={isDefault}
-            onPress={() => attempt(() => change(setDefaultBuddy, {id, isDefault: !isDefault}))}
+            onPress={() =>
+              attempt(() =>
+                change(setDefaultBuddy, {id, isDefault: !isDefault}),
+              )
+            }
           />
           {menu}
         </Row>

@@ -1,5 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {buddyGroupSchema, deleteBuddyGroup, saveBuddyGroup, type BuddyGroup, type BuddyLink} from '../../models/api/buddies';
+import {
+  buddyGroupSchema,
+  deleteBuddyGroup,
+  saveBuddyGroup,
+  type BuddyGroup,
+  type BuddyLink,
+} from '../../models/api/buddies';
 import {Button, Sheet, Stack, attempt, confirm} from '../generic';
 import {Form, SubmitButton, TextField} from '../generic/form';
 import {LinkChoices} from './LinkChoices';
@@ -28,17 +34,32 @@ export function GroupSheet({group, links, onClose}: Props) {
     }
   };
   return (
-    <Sheet title={t(group.name ? 'buddies.groups.edit' : 'buddies.groups.create')} onClose={onClose}>
-      <Form schema={buddyGroupSchema} initialValues={group} onSubmit={fields => change(saveBuddyGroup, fields).then(onClose)}>
+    <Sheet
+      title={t(group.name ? 'buddies.groups.edit' : 'buddies.groups.create')}
+      onClose={onClose}>
+      <Form
+        schema={buddyGroupSchema}
+        initialValues={group}
+        onSubmit={fields => change(saveBuddyGroup, fields).then(onClose)}>
         {({values, setFieldValue}) => (
           <>
             <Stack padded>
               <TextField name="name" label={t('buddies.groups.name')} />
             </Stack>
-            <LinkChoices links={links} chosen={values.memberLinkIds} onChange={ids => setFieldValue('memberLinkIds', ids)} />
+            <LinkChoices
+              links={links}
+              chosen={values.memberLinkIds}
+              onChange={ids => setFieldValue('memberLinkIds', ids)}
+            />
             <Stack padded>
               <SubmitButton />
-              {!!group.name && <Button kind="plain" label={t('buddies.groups.delete')} onPress={() => attempt(remove)} />}
+              {!!group.name && (
+                <Button
+                  kind="plain"
+                  label={t('buddies.groups.delete')}
+                  onPress={() => attempt(remove)}
+                />
+              )}
             </Stack>
           </>
         )}

@@ -18,7 +18,10 @@ export function InviteSheet({onClose}: {onClose(): void}) {
   const invite = useInvite();
   return (
     <Sheet title={t('buddies.invite.action')} onClose={onClose}>
-      <Form schema={inviteBuddy.input} initialValues={{email: ''}} onSubmit={({email}) => invite(email).then(onClose)}>
+      <Form
+        schema={inviteBuddy.input}
+        initialValues={{email: ''}}
+        onSubmit={({email}) => invite(email).then(onClose)}>
         <Stack padded>
           <TextField
             name="email"

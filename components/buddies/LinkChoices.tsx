@@ -16,11 +16,20 @@ interface Props {
 export function LinkChoices({links, chosen, onChange}: Props) {
   const {t} = useTranslation();
   return links.map(({id, diver, inviteEmail}) => {
-    const choice = {checked: chosen.includes(id), onPress: () => onChange(toggled(chosen, id))};
+    const choice = {
+      checked: chosen.includes(id),
+      onPress: () => onChange(toggled(chosen, id)),
+    };
     return diver ? (
       <DiverRow key={id} diver={diver} {...choice} />
     ) : (
-      <ListRow key={id} icon="mail" title={inviteEmail ?? ''} subtitle={t('buddies.invite.pending')} {...choice} />
+      <ListRow
+        key={id}
+        icon="mail"
+        title={inviteEmail ?? ''}
+        subtitle={t('buddies.invite.pending')}
+        {...choice}
+      />
     );
   });
 }

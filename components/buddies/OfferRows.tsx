@@ -13,7 +13,9 @@ export function OfferRows() {
       key={id}
       diver={from}
       title={t('notifications.share', {name: from.displayName})}
-      subtitle={[dive.siteNameFree, format.date(dive.startAt)].filter(Boolean).join(' · ')}
+      subtitle={[dive.siteNameFree, format.date(dive.startAt)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Pill label={t('buddies.review.open')} />}
       chevron={false}
       onPress={() => navigation.push('ShareReview', {id})}

@@ -2,7 +2,20 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shareDive} from '../../models/api/shares';
-import {Button, EmptyState, ListRow, OfflineBanner, QueryView, Screen, SectionHeading, Stack, Text, showError, showToast, useWorkspace} from '../generic';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  SectionHeading,
+  Stack,
+  Text,
+  showError,
+  showToast,
+  useWorkspace,
+} from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation';
 import {LinkChoices, toggled} from './LinkChoices';
 import {useBuddyList} from './useBuddies';
@@ -35,32 +48,55 @@ export function ShareDiveScreen({route: {params}}: ScreenProps<'ShareDive'>) {
       <Text variant="small" color="muted">
         {t('buddies.share.explanation')}
       </Text>
-      <Button label={t('buddies.share.send')} disabled={linkIds.length + groupIds.length === 0} busy={share.isPending} onPress={() => share.mutate()} />
+      <Button
+        label={t('buddies.share.send')}
+        disabled={linkIds.length + groupIds.length === 0}
+        busy={share.isPending}
+        onPress={() => share.mutate()}
+      />
     </Stack>
   );
   return (
-    <Screen scroll title={t('buddies.share.action')} top={<OfflineBanner />} footer={!!list.data?.links.length && footer}>
+    <Screen
+      scroll
+      title={t('buddies.share.action')}
+      top={<OfflineBanner />}
+      footer={!!list.data?.links.length && footer}>
       <QueryView query={list}>
         {({links, groups}) =>
           links.length === 0 ? (
-            <EmptyState icon="people" title={t('buddies.none')} message={t('buddies.noneHint')}>
-              <Button label={t('buddies.add')} onPress={() => navigation.push('Buddies')} />
+            <EmptyState
+              icon="people"
+              title={t('buddies.none')}
+              message={t('buddies.noneHint')}>
+              <Button
+                label={t('buddies.add')}
+                onPress={() => navigation.push('Buddies')}
+              />
             </EmptyState>
           ) : (
             <>
-              {groups.length > 0 && <SectionHeading inset title={t('buddies.groups.title')} />}
+              {groups.length > 0 && (
+                <SectionHeading inset title={t('buddies.groups.title')} />
+              )}
               {groups.map(({id, name, memberLinkIds}) => (
                 <ListRow
                   key={id}
                   icon="people"
                   title={name}
-                  subtitle={t('buddies.groups.members', {count: memberLinkIds.length})}
+                  subtitle={t('buddies.groups.members', {
+                    count: memberLinkIds.length,
+                  })}
                   checked={groupIds.includes(id)}
                   onPress={() => setGroupIds(toggled(groupIds, id))}
                 />
               ))}
               <SectionHeading inset title={t('buddies.title')} />
-              <LinkChoices links={links} chosen={linkIds} onChange={setLinkIds} />
+              <LinkChoices
+                links={links}
+                chosen={linkIds}
+                onChange={setLinkIds}
+              />
             </>
           )
         }

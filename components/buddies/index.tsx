@@ -15,5 +15,9 @@ export const buddiesScreens: ScreenTable<BuddiesParams> = {
   Buddies: {path: 'buddies', screen: () => BuddiesScreen},
   ShareDive: {path: 'buddies/share/:diveId', screen: () => ShareDiveScreen},
   ShareReview: {path: 'shares/:id', screen: () => ShareReviewScreen},
-  AcceptShare: {path: 'shares/:id/accept', screen: () => AcceptShareScreen, fullScreen: true},
+  AcceptShare: {
+    path: 'shares/:id/accept',
+    screen: () => AcceptShareScreen,
+    fullScreen: true,
+  },
 };

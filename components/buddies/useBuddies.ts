@@ -14,7 +14,10 @@ export const useBuddyList = () => useQuery(buddyListQuery(useWorkspace()));
 /** Calls an endpoint that changes the list, and resolves once the list shows it. */
 export function useBuddyChange() {
   const workspace = useWorkspace();
-  return async <Input extends z.ZodType>(endpoint: Endpoint<Input>, input: z.input<Input>) => {
+  return async <Input extends z.ZodType>(
+    endpoint: Endpoint<Input>,
+    input: z.input<Input>,
+  ) => {
     await workspace.api.call(endpoint, input);
     await refetch(workspace, listBuddies);
   };
@@ -28,7 +31,9 @@ export function useDefaultBuddies(): Buddies | undefined {
     const timer = setTimeout(() => setHasWaited(true), SECOND);
     return () => clearTimeout(timer);
   }, []);
-  const divers = buddiesIn(data && {links: data.links.filter(link => link.isDefault)});
+  const divers = buddiesIn(
+    data && {links: data.links.filter(link => link.isDefault)},
+  );
   return isPending && !hasWaited
     ? undefined
     : {

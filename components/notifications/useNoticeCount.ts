@@ -9,4 +9,5 @@ export const useUnreadNotifications = () =>
     ?.count ?? 0;
 
 /** What the Inbox's badge counts besides messages. */
-export const useNoticeCount = () => useUnreadNotifications() + useOffers().length;
+export const useNoticeCount = () =>
+  useUnreadNotifications() + useOffers().length;

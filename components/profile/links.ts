@@ -11,6 +11,7 @@ export const PROFILE_LINKS = [
   {screen: 'Statistics', icon: 'statistics', title: 'logbook.statistics.title'},
   {screen: 'Gear', icon: 'mask', title: 'gear.title'},
   {screen: 'Certifications', icon: 'card', title: 'certifications.title'},
+  {screen: 'Buddies', icon: 'people', title: 'buddies.title'},
   {screen: 'Import', icon: 'download', title: 'transfer.import.title'},
   {screen: 'Export', icon: 'share', title: 'transfer.export.title'},
   {screen: 'FindDivers', icon: 'search', title: 'people.search.title'},

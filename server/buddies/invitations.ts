@@ -3,7 +3,11 @@ import type {Diver} from '../../models/account';
 import * as api from '../../models/api/buddies';
 import {Refusal, fieldRefusal} from '../../models/api/refusal';
 import {DAY, HOUR, SECOND} from '../../models/time';
-import {linkExpired, provesAddress, signEmailToken} from '../accounts/confirmation';
+import {
+  linkExpired,
+  provesAddress,
+  signEmailToken,
+} from '../accounts/confirmation';
 import {readAccount} from '../accounts/queries';
 import {profiles} from '../accounts/tables';
 import type {Context, Job} from '../context';
@@ -22,13 +26,27 @@ function tooSoon(code: string, message: string, since: Date, now: number) {
   return new Refusal(429, code, message, {retryAfterSec, limit: MAX_A_DAY});
 }
 
-async function countInvitation(tx: Db, senderId: string, email: string, now: number) {
+async function countInvitation(
+  tx: Db,
+  senderId: string,
+  email: string,
+  now: number,
+) {
   // Puts one diver's invitations in a row, so that none slips past a limit.
-  await tx.select().from(profiles).where(eq(profiles.id, senderId)).for('update');
+  await tx
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, senderId))
+    .for('update');
   const recent = await tx
     .select()
     .from(sentInvitations)
-    .where(and(eq(sentInvitations.senderId, senderId), gt(sentInvitations.sentAt, new Date(now - WINDOW))))
+    .where(
+      and(
+        eq(sentInvitations.senderId, senderId),
+        gt(sentInvitations.sentAt, new Date(now - WINDOW)),
+      ),
+    )
     .orderBy(sentInvitations.sentAt);
   const earlier = recent.find(sent => sent.email === email);
   if (earlier) {
@@ -40,7 +58,10 @@ async function countInvitation(tx: Db, senderId: string, email: string, now: num
     throw tooSoon('tooManyInvitations', message, recent[0]!.sentAt, now);
   }
   await requireRoomOnList(tx, senderId);
-  const [sent] = await tx.insert(sentInvitations).values({senderId, email, sentAt: new Date(now)}).returning();
+  const [sent] = await tx
+    .insert(sentInvitations)
+    .values({senderId, email, sentAt: new Date(now)})
+    .returning();
   return sent!;
 }
 
@@ -66,9 +87,16 @@ export function serveInvitations(context: Context, router: Router) {
   router.diver(api.inviteBuddy, async ({input: {email}, diverId}) => {
     const sender = await readAccount(db, diverId);
     if (sender.email === email) {
-      throw fieldRefusal(400, 'email', 'notYourself', 'That is your own address.');
+      throw fieldRefusal(
+        400,
+        'email',
+        'notYourself',
+        'That is your own address.',
+      );
     }
-    const sent = await db.transaction(tx => countInvitation(tx, diverId, email, context.now()));
+    const sent = await db.transaction(tx =>
+      countInvitation(tx, diverId, email, context.now()),
+    );
     try {
       await mailInvitation(context, email, sender.profile!);
     } catch (err) {
@@ -79,7 +107,10 @@ export function serveInvitations(context: Context, router: Router) {
     const [link] = await db
       .insert(buddyLinks)
       .values({ownerId: diverId, inviteEmail: email, invitedAt: sent.sentAt})
-      .onConflictDoUpdate({target: [buddyLinks.inviteEmail, buddyLinks.ownerId], set: {invitedAt: sent.sentAt}})
+      .onConflictDoUpdate({
+        target: [buddyLinks.inviteEmail, buddyLinks.ownerId],
+        set: {invitedAt: sent.sentAt},
+      })
       .returning();
     return link!;
   });
@@ -98,6 +129,8 @@ export const forgetSentInvitations: Job = {
   name: 'forget sent invitations',
   everyMs: HOUR,
   async run({db, now}) {
-    await db.delete(sentInvitations).where(lte(sentInvitations.sentAt, new Date(now() - WINDOW)));
+    await db
+      .delete(sentInvitations)
+      .where(lte(sentInvitations.sentAt, new Date(now() - WINDOW)));
   },
 };

@@ -1,4 +1,13 @@
-import {and, desc, eq, gt, inArray, isNotNull, not, type SQL} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  not,
+  type SQL,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {notFound} from '../../models/api/refusal';
 import * as api from '../../models/api/shares';
@@ -14,9 +23,14 @@ const {id, toId, fromId, copyId, dive, status, offeredAt} = diveShares;
 const recipients = alias(profiles, 'recipients');
 const isPending = and(eq(status, 'pending'), isNotNull(toId));
 
-const isRecent = ({now}: Context) => gt(offeredAt, new Date(now() - SHARE_LIFETIME));
+const isRecent = ({now}: Context) =>
+  gt(offeredAt, new Date(now() - SHARE_LIFETIME));
 
-async function readOffers(context: Context, which: SQL | undefined, limit: number) {
+async function readOffers(
+  context: Context,
+  which: SQL | undefined,
+  limit: number,
+) {
   const rows = await context.db
     .select({id, copyId, dive, offeredAt, from: diverColumns, to: recipients})
     .from(diveShares)
@@ -39,21 +53,39 @@ export async function announceOffers(context: Context, ids: string[]) {
 }
 
 /** A closed offer keeps nothing of the dive. */
-async function closeOffers({db, realtime}: Context, outcome: 'accepted' | 'declined' | 'expired', which?: SQL) {
+async function closeOffers(
+  {db, realtime}: Context,
+  outcome: 'accepted' | 'declined' | 'expired',
+  which?: SQL,
+) {
   const closed = await db
     .update(diveShares)
     .set({status: outcome, dive: null, packedProfile: null})
     .where(and(isPending, which))
     .returning({toId});
-  realtime.emit(closed.map(share => diverRoom(share.toId!)), api.shareClosed, {});
+  realtime.emit(
+    closed.map(share => diverRoom(share.toId!)),
+    api.shareClosed,
+    {},
+  );
 }
 
 /** A dive accepted with no connection closes its offer when it syncs. */
-export async function acceptSavedCopies(context: Context, ownerId: string, changes: ChangedRecord[]) {
-  const copies = changes.filter(({before, after}) => !before && after?.importSource === 'buddyShare');
+export async function acceptSavedCopies(
+  context: Context,
+  ownerId: string,
+  changes: ChangedRecord[],
+) {
+  const copies = changes.filter(
+    ({before, after}) => !before && after?.importSource === 'buddyShare',
+  );
   if (copies.length) {
     const ids = copies.map(copy => copy.id);
-    await closeOffers(context, 'accepted', and(eq(toId, ownerId), inArray(copyId, ids)));
+    await closeOffers(
+      context,
+      'accepted',
+      and(eq(toId, ownerId), inArray(copyId, ids)),
+    );
   }
 }
 
@@ -70,7 +102,10 @@ export function serveOffers(context: Context, router: Router) {
 
   router.diver(api.getOffer, async ({input, diverId}) => {
     const isWanted = and(eq(id, input.id), eq(toId, diverId));
-    const [stored] = await context.db.select({packedProfile: diveShares.packedProfile}).from(diveShares).where(isWanted);
+    const [stored] = await context.db
+      .select({packedProfile: diveShares.packedProfile})
+      .from(diveShares)
+      .where(isWanted);
     const [offer] = await readOffers(context, isWanted, 1);
     if (!offer || !stored) {
       throw notFound('offer');
@@ -79,7 +114,11 @@ export function serveOffers(context: Context, router: Router) {
   });
 
   router.diver(api.answerOffer, async ({input, diverId}) => {
-    await closeOffers(context, input.status, and(eq(id, input.id), eq(toId, diverId), isRecent(context)));
+    await closeOffers(
+      context,
+      input.status,
+      and(eq(id, input.id), eq(toId, diverId), isRecent(context)),
+    );
     return {};
   });
 }

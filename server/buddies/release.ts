@@ -14,22 +14,43 @@ async function activate(tx: Db, {id, ownerId}: Link, buddyId: string) {
   const [listed] = await tx
     .select()
     .from(buddyLinks)
-    .where(and(eq(buddyLinks.ownerId, ownerId), eq(buddyLinks.buddyId, buddyId)));
+    .where(
+      and(eq(buddyLinks.ownerId, ownerId), eq(buddyLinks.buddyId, buddyId)),
+    );
   if (!listed) {
-    await tx.update(buddyLinks).set({buddyId, inviteEmail: null, invitedAt: null}).where(eq(buddyLinks.id, id));
+    await tx
+      .update(buddyLinks)
+      .set({buddyId, inviteEmail: null, invitedAt: null})
+      .where(eq(buddyLinks.id, id));
     return;
   }
-  const memberships = await tx.select().from(buddyGroupMembers).where(eq(buddyGroupMembers.linkId, id));
+  const memberships = await tx
+    .select()
+    .from(buddyGroupMembers)
+    .where(eq(buddyGroupMembers.linkId, id));
   for (const {groupId} of memberships) {
-    await tx.insert(buddyGroupMembers).values({groupId, linkId: listed.id}).onConflictDoNothing();
+    await tx
+      .insert(buddyGroupMembers)
+      .values({groupId, linkId: listed.id})
+      .onConflictDoNothing();
   }
   await tx.delete(buddyLinks).where(eq(buddyLinks.id, id));
 }
 
 async function releaseShares(tx: Db, link: Link, toId: string, now: number) {
   const isHeld = eq(diveShares.heldForLinkId, link.id);
-  const heldDives = tx.select({id: diveShares.sourceDiveId}).from(diveShares).where(isHeld);
-  await tx.delete(diveShares).where(and(eq(diveShares.toId, toId), inArray(diveShares.sourceDiveId, heldDives)));
+  const heldDives = tx
+    .select({id: diveShares.sourceDiveId})
+    .from(diveShares)
+    .where(isHeld);
+  await tx
+    .delete(diveShares)
+    .where(
+      and(
+        eq(diveShares.toId, toId),
+        inArray(diveShares.sourceDiveId, heldDives),
+      ),
+    );
   const released = await tx
     .update(diveShares)
     .set({toId, heldForLinkId: null, offeredAt: new Date(now)})
@@ -39,7 +60,12 @@ async function releaseShares(tx: Db, link: Link, toId: string, now: number) {
 }
 
 /** Turns the invitations to a proven address into buddy links and offers. */
-export async function releaseInvitations(context: Context, diverId: string, email: string, sentBy?: Date) {
+export async function releaseInvitations(
+  context: Context,
+  diverId: string,
+  email: string,
+  sentBy?: Date,
+) {
   const {links, shareIds} = await context.db.transaction(async tx => {
     const waiting = await tx
       .select()
@@ -76,6 +102,11 @@ export async function releaseOnJoining(context: Context, accountId: string) {
     .innerJoin(profiles, eq(profiles.id, accounts.id))
     .where(eq(accounts.id, accountId));
   if (account?.confirmedAt) {
-    await releaseInvitations(context, accountId, account.email, account.confirmedAt);
+    await releaseInvitations(
+      context,
+      accountId,
+      account.email,
+      account.confirmedAt,
+    );
   }
 }

@@ -19,16 +19,29 @@ async function snapshotOf(db: Db, ownerId: string, recordId: string) {
   const [record] = await db
     .select({data: records.data})
     .from(records)
-    .where(and(eq(records.id, recordId), eq(records.ownerId, ownerId), eq(records.type, 'dive'), ne(records.deleted, true)));
+    .where(
+      and(
+        eq(records.id, recordId),
+        eq(records.ownerId, ownerId),
+        eq(records.type, 'dive'),
+        ne(records.deleted, true),
+      ),
+    );
   if (!record) {
     throw notFound('dive');
   }
   const {profile, ...fields} = sharedFields.parse(record.data);
-  const [packedProfile = null] = profile ? await readAttachments(db, ownerId, [{recordId, id: profile.id}]) : [];
+  const [packedProfile = null] = profile
+    ? await readAttachments(db, ownerId, [{recordId, id: profile.id}])
+    : [];
   return {dive: packedProfile ? {...fields, profile} : fields, packedProfile};
 }
 
-function chosenLinks(db: Db, ownerId: string, chosen: {linkIds: string[]; groupIds: string[]}) {
+function chosenLinks(
+  db: Db,
+  ownerId: string,
+  chosen: {linkIds: string[]; groupIds: string[]},
+) {
   const members = db
     .select({id: buddyGroupMembers.linkId})
     .from(buddyGroupMembers)
@@ -39,7 +52,10 @@ function chosenLinks(db: Db, ownerId: string, chosen: {linkIds: string[]; groupI
     .where(
       and(
         eq(buddyLinks.ownerId, ownerId),
-        or(inArray(buddyLinks.id, chosen.linkIds), inArray(buddyLinks.id, members)),
+        or(
+          inArray(buddyLinks.id, chosen.linkIds),
+          inArray(buddyLinks.id, members),
+        ),
         notBlocked(ownerId, buddyLinks.buddyId),
       ),
     )
@@ -65,8 +81,17 @@ export function serveSharing(context: Context, router: Router) {
       for (const {id, buddyId} of await chosenLinks(tx, diverId, input)) {
         const [share] = await tx
           .insert(diveShares)
-          .values({...offer, fromId: diverId, sourceDiveId: input.diveId, toId: buddyId, heldForLinkId: buddyId ? null : id})
-          .onConflictDoUpdate({target: [buddyId ? toId : heldForLinkId, sourceDiveId], set: renewal})
+          .values({
+            ...offer,
+            fromId: diverId,
+            sourceDiveId: input.diveId,
+            toId: buddyId,
+            heldForLinkId: buddyId ? null : id,
+          })
+          .onConflictDoUpdate({
+            target: [buddyId ? toId : heldForLinkId, sourceDiveId],
+            set: renewal,
+          })
           .returning({id: diveShares.id, toId});
         written.push(share!);
       }

@@ -33,7 +33,14 @@ export function localPushGateway(workspace: Workspace): PushGateway {
     async register() {
       stop();
       stops = [
-        realtime.on(shareNew, ({id, from, dive}) => messages.emit({type: 'share', from, path: `/shares/${id}`, excerpt: dive.siteNameFree ?? ''})),
+        realtime.on(shareNew, ({id, from, dive}) =>
+          messages.emit({
+            type: 'share',
+            from,
+            path: `/shares/${id}`,
+            excerpt: dive.siteNameFree ?? '',
+          }),
+        ),
         realtime.on(notificationNew, ({notification, isQuiet}) => {
           const {path, actor: from, excerpt} = notification;
           if (!isQuiet) {

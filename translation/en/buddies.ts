@@ -2,10 +2,12 @@ export const buddies = {
   title: 'Buddies',
   add: 'Add a buddy',
   none: 'No buddies yet',
-  noneHint: 'Add the divers you dive with, and one of you can log the dive for both.',
+  noneHint:
+    'Add the divers you dive with, and one of you can log the dive for both.',
   default: 'Default',
   defaultFor: 'Fill in {{name}} on every new dive',
-  defaultHint: 'Default buddies are filled in on every new dive. Everyone on this list sees the dives you show to buddies.',
+  defaultHint:
+    'Default buddies are filled in on every new dive. Everyone on this list sees the dives you show to buddies.',
   actionsFor: 'Actions for {{name}}',
   removeQuestion: 'Remove {{name}}?',
   removeEffect: 'They stay on your past dives.',
@@ -16,6 +18,7 @@ export const buddies = {
     send: 'Send invitation',
     sent: 'Invitation sent to {{email}}.',
     resend: 'Send the invitation again',
+    accepted: 'Invitation accepted. Shared dives are in your Inbox.',
     pending: 'Invited',
     removeEffect: 'Dives that wait for them are withdrawn.',
   },
@@ -32,7 +35,8 @@ export const buddies = {
   },
   share: {
     action: 'Share to buddies',
-    explanation: 'They get a copy for their own logbook, without your gear, photos or notes.',
+    explanation:
+      'They get a copy for their own logbook, without your gear, photos or notes.',
     send: 'Send dive',
     offered_one: 'Sent to {{count}} buddy.',
     offered_other: 'Sent to {{count}} buddies.',
@@ -51,9 +55,12 @@ export const buddies = {
     openDive: 'Open the dive',
   },
   problems: {
-    invitedRecently: 'You can send this invitation again 24 hours after the last one.',
-    tooManyInvitations: 'You can send {{limit}} invitations a day. Try again tomorrow.',
-    mailFailed: 'The e-mail could not be sent. Check the address, or try again later.',
+    invitedRecently:
+      'You can send this invitation again 24 hours after the last one.',
+    tooManyInvitations:
+      'You can send {{limit}} invitations a day. Try again tomorrow.',
+    mailFailed:
+      'The e-mail could not be sent. Check the address, or try again later.',
     noRecipients: 'Choose at least one buddy.',
   },
 } as const;

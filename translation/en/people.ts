@@ -42,6 +42,7 @@ export const people = {
       post: 'Report this post',
       diver: 'Report this diver',
       page: 'Report this page',
+      site: 'Report this site',
     },
     explanation:
       'The operator of this server gets a copy. The author is not told who reported it.',

@@ -30,6 +30,11 @@ export function useDiveActions(dive: Dive): SheetAction[] {
 
   return [
     {
+      icon: 'people',
+      label: t('buddies.share.action'),
+      onPress: () => navigation.push('ShareDive', {diveId: id}),
+    },
+    {
       icon: 'copy',
       label: t('logbook.detail.another'),
       onPress: () => navigation.navigate('DiveEditor', {likeId: id}),

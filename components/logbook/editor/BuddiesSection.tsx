@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {withBuddy, withoutBuddy} from '../../../models/diveForm/buddies';
 import type {Group} from '../../../models/logbook/facets';
+import {BuddyChips} from '../../buddies/BuddyChips';
 import {NameList} from './NameList';
 import {Section, useDiveForm} from './Section';
 
@@ -33,6 +34,17 @@ export function BuddiesSection() {
         }
         onRemove={index =>
           setValues({...values, ...withoutBuddy(values, index)})
+        }
+      />
+      <BuddyChips
+        typed={values.typedBuddy}
+        takenIds={values.buddyProfileIds}
+        onPick={({id, displayName}) =>
+          setValues({
+            ...values,
+            ...withBuddy(values, displayName, id),
+            typedBuddy: '',
+          })
         }
       />
     </Section>

@@ -4,7 +4,8 @@ import type {Dive} from '../../../models/dive';
 import {anotherLike} from '../../../models/diveForm/values';
 import {NEW_DIVE_DRAFT} from '../../../services/logbook/drafts';
 import {startDive} from '../../../services/logbook/edits';
-import {useRecord, useWorkspace} from '../../generic';
+import {useDefaultBuddies} from '../../buddies/useBuddies';
+import {LoadingState, Screen, useRecord, useWorkspace} from '../../generic';
 import {
   openScreen,
   useAppNavigation,
@@ -23,6 +24,14 @@ function NewDive({
   const workspace = useWorkspace();
   const like = useRecord('dive', likeId);
   const origin = likeId ?? siteId;
+  const buddies = useDefaultBuddies();
+  if (!buddies) {
+    return (
+      <Screen closes title={t('logbook.editor.newTitle')}>
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
     <DiveEditor
       title={t('logbook.editor.newTitle')}
@@ -30,7 +39,9 @@ function NewDive({
       open={() =>
         startDive(
           workspace,
-          like ? anotherLike(like) : {siteId, siteNameFree: siteName},
+          like
+            ? anotherLike(like)
+            : {...buddies, siteId, siteNameFree: siteName},
         )
       }
       onSaved={({id}) => openScreen('Dive', {id})}
