@@ -35,7 +35,13 @@ test('acceptance 10: a site added by one diver is found by another', async ({
 
 test('sites: a near twin prompts "Did you mean…?"', async ({openDiver}) => {
   const {page} = await openDiver('Site Finder', '/sites');
-  await addSite(page, 'Thistlegorm wreck', '27.8143', '33.9202');
+  await expect(shownText(page, /^\d{3} sites$/).first()).toBeVisible();
+  await button(page, 'Add site').click();
+  await field(page, 'Latitude').fill('27.8143');
+  await field(page, 'Longitude').fill('33.9202');
+  await field(page, 'Name').fill('Thistlegorm wreck');
+  await expect(button(page, 'Country: Egypt')).toBeVisible();
+  await button(page, 'Add for everyone').click();
   await expect(shownText(page, 'Did you mean…?')).toBeVisible();
   await button(page, /^SS Thistlegorm/).click();
   await expect(shownText(page, 'This position is approximate.')).toBeVisible();

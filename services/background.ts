@@ -6,6 +6,7 @@ import {followPeople} from './people';
 import {publisherOf} from './posts/publisher';
 import {reactionsOf} from './reactions';
 import type {Workspace} from './workspace';
+import {keepCatalogue} from './sites';
 
 /** What must run for a signed-in diver whichever screen is open. */
 const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
@@ -16,6 +17,7 @@ const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
   startComments,
   recordMediaOf,
   publisherOf,
+  keepCatalogue,
 ];
 
 export const startBackgroundFeatures = (workspace: Workspace) =>

@@ -22,18 +22,17 @@ export function SitesMap({region}: {region: Region}) {
   const {number} = useFormat();
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
-  const {here, setRegion, locate} = useWhereabouts();
+  const {here, isNewFix, markFixShown, setRegion, locate} = useWhereabouts();
   const across = useWindowDimensions().width / MARKER_SPACING;
   const [focus, setFocus] = useState(region);
   const [chosen, setChosen] = useState<Site>();
 
-  // A new fix moves the map; one from before it opened does not.
-  const [fixAtOpening] = useState(here);
   useEffect(() => {
-    if (here && here !== fixAtOpening) {
+    if (here && isNewFix) {
       setFocus(regionAround(here, AROUND_THE_DIVER));
+      markFixShown();
     }
-  }, [here, fixAtOpening]);
+  }, [here, isNewFix, markFixShown]);
 
   const markers = useMemo(
     () =>

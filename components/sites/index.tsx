@@ -1,7 +1,4 @@
 import type {ScreenTable} from '../navigation/screenTable';
-import {AddSiteScreen} from './AddSiteScreen';
-import {SiteScreen} from './SiteScreen';
-import {SitesScreen} from './SitesScreen';
 
 export type SitesParams = {
   Sites: undefined;
@@ -10,7 +7,10 @@ export type SitesParams = {
 };
 
 export const sitesScreens: ScreenTable<SitesParams> = {
-  Sites: {path: 'sites', screen: () => SitesScreen},
-  Site: {path: 'sites/:id', screen: () => SiteScreen},
-  AddSite: {path: 'add-site', screen: () => AddSiteScreen},
+  Sites: {path: 'sites', screen: () => require('./SitesScreen').SitesScreen},
+  Site: {path: 'sites/:id', screen: () => require('./SiteScreen').SiteScreen},
+  AddSite: {
+    path: 'add-site',
+    screen: () => require('./AddSiteScreen').AddSiteScreen,
+  },
 };

@@ -8,7 +8,7 @@ import {showToast, useWorkspace} from '../generic';
 
 export function useWhereabouts() {
   const {t} = useTranslation();
-  const {state, setHere, setRegion} = whereaboutsOf(useWorkspace());
+  const {state, setHere, ...actions} = whereaboutsOf(useWorkspace());
 
   const locateQuietly = useCallback(async () => {
     const position = await findPosition();
@@ -34,5 +34,5 @@ export function useWhereabouts() {
     return position;
   }
 
-  return {...useStore(state), setRegion, locate, locateQuietly};
+  return {...useStore(state), ...actions, locate, locateQuietly};
 }

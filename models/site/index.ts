@@ -30,10 +30,12 @@ export const MAX_SITE_DESCRIPTION = 500;
 export const siteDepthSchema = z.number().positive().max(350);
 
 export const newSiteSchema = z.object({
-  name: requiredText(200).refine(
-    name => name === '' || wordsOf(name).length > 0,
-    rule('siteNameWithoutLetters', 'must hold a letter or a digit'),
-  ),
+  name: requiredText(200)
+    .overwrite(name => name.replace(/\s+/g, ' '))
+    .refine(
+      name => name === '' || wordsOf(name).length > 0,
+      rule('siteNameWithoutLetters', 'must hold a letter or a digit'),
+    ),
   lat: latitudeSchema,
   lng: longitudeSchema,
   country: countrySchema,

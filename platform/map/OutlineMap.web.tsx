@@ -8,10 +8,16 @@ import type {MapProps} from './props';
 
 const NAMES_FROM_ZOOM = 8;
 const FILL = {position: 'absolute', inset: 0, zIndex: 0} as const;
-const TOUCH_SIZED = {width: '44px', height: '44px', lineHeight: '44px'};
+const ZOOM_BUTTON = {
+  width: '44px',
+  height: '44px',
+  lineHeight: '44px',
+  background: 'var(--page)',
+  color: 'var(--accent)',
+};
 
 function createMap(container: HTMLElement, latest: {current: MapProps}) {
-  const {still, zoomLabels, colors} = latest.current;
+  const {still, zoomLabels} = latest.current;
   const map = L.map(container, {
     preferCanvas: true,
     worldCopyJump: true,
@@ -31,12 +37,7 @@ function createMap(container: HTMLElement, latest: {current: MapProps}) {
       .addTo(map)
       .getContainer()
       ?.querySelectorAll('a')
-      .forEach(({style}) =>
-        Object.assign(style, TOUCH_SIZED, {
-          background: colors.page,
-          color: colors.accent,
-        }),
-      );
+      .forEach(({style}) => Object.assign(style, ZOOM_BUTTON));
   }
   map.on('click', ({latlng}) =>
     latest.current.onPress?.({lat: latlng.lat, lng: wrapLongitude(latlng.lng)}),
@@ -79,7 +80,8 @@ export default function OutlineMap(props: MapProps) {
   }, []);
 
   useEffect(() => {
-    const [north, east] = [focus.latSpan / 2, focus.lngSpan / 2];
+    // Just under half, or rounding would zoom a reopened view out a step.
+    const [north, east] = [focus.latSpan * 0.49, focus.lngSpan * 0.49];
     map?.fitBounds(
       [
         [focus.lat - north, focus.lng - east],
@@ -128,6 +130,7 @@ export default function OutlineMap(props: MapProps) {
       aria-label={props.label}
       style={{
         ...FILL,
+        ...{'--page': colors.page, '--accent': colors.accent},
         background: colors.sea,
         pointerEvents: still ? 'none' : 'auto',
       }}

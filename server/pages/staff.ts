@@ -103,14 +103,12 @@ export function servePageStaff(context: Context, router: Router) {
           );
         }
         await spend(context, NEW_MANAGERS, diverId, tx);
-        await tx
-          .insert(pageStaff)
-          .values({
-            pageId: id,
-            diverId: diver.id,
-            role: 'manager',
-            addedAt: new Date(context.now()),
-          });
+        await tx.insert(pageStaff).values({
+          pageId: id,
+          diverId: diver.id,
+          role: 'manager',
+          addedAt: new Date(context.now()),
+        });
         return [diver.id];
       },
     );

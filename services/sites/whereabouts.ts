@@ -8,6 +8,8 @@ const WHOLE_WORLD = regionAround({lat: 15, lng: 10}, 170);
 interface Whereabouts {
   /** The last fix. It is kept in memory only, and never sent. */
   here?: Position;
+  /** Whether the map has yet to move to that fix. */
+  isNewFix?: boolean;
   /** Where the map was last; absent until it has been read. */
   region?: Region;
 }
@@ -21,7 +23,8 @@ export const whereaboutsOf = perWorkspace(({cache}) => {
     .then(region => state.setState({region: region ?? WHOLE_WORLD}));
   return {
     state,
-    setHere: (here: Position) => state.setState({here}),
+    setHere: (here: Position) => state.setState({here, isNewFix: true}),
+    markFixShown: () => state.setState({isNewFix: false}),
     setRegion(region: Region) {
       state.setState({region});
       cache.setItem(LAST_REGION, JSON.stringify(region)).catch(() => undefined);

@@ -73,6 +73,7 @@ test.each([
       'utf16le',
     ),
   ],
+  ['exponents and a broken name', 'name,lat,lng\n"Île\n Verte",4.316E+01,5.62'],
   [
     'GeoJSON',
     {

@@ -56,8 +56,12 @@ const TYPE_WORDS: [SiteType, RegExp][] = [
   ['reef', /reef/],
 ];
 
+// Spreadsheets and JSON write some numbers with an exponent.
+const numberOf = (typed: string) =>
+  /e[-+]?\d+$/i.test(typed) ? Number(typed) : (parseDecimal(typed) ?? NaN);
+
 const depthOf = (typed: string) =>
-  siteDepthSchema.safeParse(parseDecimal(typed.replace(/m$/, ''))).data ?? null;
+  siteDepthSchema.safeParse(numberOf(typed.replace(/m$/, ''))).data ?? null;
 
 const cut = (value: string, length: number) => storable(value.slice(0, length));
 
@@ -77,8 +81,8 @@ function readerOf({fields}: RawRecord, defaults: Defaults) {
 }
 
 function readPlace(read: (field: Field) => string) {
-  const lat = parseDecimal(read('lat')) ?? NaN;
-  const lng = parseDecimal(read('lng')) ?? NaN;
+  const lat = numberOf(read('lat'));
+  const lng = numberOf(read('lng'));
   if (Number.isNaN(lat + lng) || (lat === 0 && lng === 0)) {
     throw new Error(
       `"${read('lat')}, ${read('lng')}" is not a position in decimal degrees`,
