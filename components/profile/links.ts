@@ -15,5 +15,6 @@ export const PROFILE_LINKS = [
   {screen: 'Import', icon: 'download', title: 'transfer.import.title'},
   {screen: 'Export', icon: 'share', title: 'transfer.export.title'},
   {screen: 'FindDivers', icon: 'search', title: 'people.search.title'},
+  {screen: 'Pages', icon: 'shop', title: 'pages.title'},
   {screen: 'Settings', icon: 'settings', title: 'account.settings.title'},
 ] as const satisfies {screen: PlainScreen; icon: IconName; title: ParseKeys}[];

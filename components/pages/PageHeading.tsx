@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {setPageFollow, type Page} from '../../models/api/pages';
+import {Avatar, Button, Row, Stack, Text, attempt, useFormat} from '../generic';
+import {usePageChange} from './usePage';
+
+function PageButtons({page: {id, following}}: {page: Page}) {
+  const {t} = useTranslation();
+  const change = usePageChange();
+
+  return (
+    <Row wrap>
+      <Button
+        style={styles.button}
+        kind={following ? 'secondary' : 'primary'}
+        icon={following ? 'check' : 'add'}
+        label={t(following ? 'pages.following' : 'pages.follow')}
+        onPress={() =>
+          attempt(() => change(setPageFollow, {id, on: !following}))
+        }
+      />
+    </Row>
+  );
+}
+
+export function PageHeading({page}: {page: Page}) {
+  const {t} = useTranslation();
+  const count = page.followerCount;
+  const followers = t('pages.followers', {
+    count,
+    shown: useFormat().number(count),
+  });
+  return (
+    <Stack padded gap="lg">
+      <Row gap="lg">
+        <Avatar name={page.name} size={64} />
+        <Stack grow gap="xs">
+          <Text variant="heading">{page.name}</Text>
+          <Text color="muted">{`${t(`pages.kinds.${page.kind}`)} · ${followers}`}</Text>
+        </Stack>
+      </Row>
+      {!!page.description && <Text selectable>{page.description}</Text>}
+      <PageButtons page={page} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});
