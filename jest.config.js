@@ -35,6 +35,8 @@ const NEED_BABEL = [
   '@react-native[\\w-]*',
   '@react-navigation',
   '@gorhom',
+  'supercluster',
+  'kdbush',
   '@shopify',
   '@dr.pogodin',
 ];

@@ -43,3 +43,20 @@ jest.mock('react-native-video', () => ({
 jest.mock('../platform/keptFiles', () => ({
   openFiles: () => require('./memoryFiles').memoryFiles({}),
 }));
+
+jest.mock('react-native-geolocation-service', () => ({
+  requestAuthorization: jest.fn(async () => 'denied'),
+  getCurrentPosition: jest.fn(),
+}));
+
+// The clustering library above it stays real.
+jest.mock('react-native-maps', () => {
+  const {Component, createElement} = require('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return {__esModule: true, default: MapView, Marker: 'Marker'};
+});

@@ -8,6 +8,7 @@ import type {MapProps} from './props';
 
 const NAMES_FROM_ZOOM = 8;
 const FILL = {position: 'absolute', inset: 0, zIndex: 0} as const;
+const STILL = {...FILL, pointerEvents: 'none'} as const;
 const ZOOM_BUTTON = {
   width: '44px',
   height: '44px',
@@ -129,10 +130,9 @@ export default function OutlineMap(props: MapProps) {
       role="group"
       aria-label={props.label}
       style={{
-        ...FILL,
+        ...(still ? STILL : FILL),
         ...{'--page': colors.page, '--accent': colors.accent},
         background: colors.sea,
-        pointerEvents: still ? 'none' : 'auto',
       }}
     />
   );

@@ -34,11 +34,11 @@ const add = (name, more = {}, diver = finder) =>
 const found = async query =>
   (await other.api.call(searchSites, {query})).sites.map(site => site.name);
 
-async function withCatalogue(use, options?) {
+async function withCatalogue(action, options?) {
   const device = await openDevice(other, options);
   const catalogue = catalogueOf(device.workspace);
   await catalogue.ready();
-  await use(catalogue).finally(device.close);
+  await action(catalogue).finally(device.close);
   return device.disk;
 }
 
