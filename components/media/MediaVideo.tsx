@@ -56,7 +56,7 @@ export function MediaVideo({id, inView, style}: Props) {
           }}
           style={[StyleSheet.absoluteFill, styles.cover]}>
           <View style={styles.disc}>
-            <Icon name="play" size={30} color="onMedia" filled />
+            <Icon name="play" size={26} color="onMedia" filled />
           </View>
           {failed && (
             <Text variant="small" color="onMedia" center>
@@ -76,5 +76,5 @@ const useStyles = themedStyles(({colors, space}) => ({
     gap: space.sm,
     padding: space.lg,
   },
-  disc: {padding: space.lg, borderRadius: 32, backgroundColor: colors.scrim},
+  disc: {padding: space.md, borderRadius: 32, backgroundColor: colors.scrim},
 }));
