@@ -4,6 +4,7 @@ import {addBuddy, listBuddies} from '../../models/api/buddies';
 import {getDiver, type PublicProfile} from '../../models/api/people';
 import {refetch} from '../../services/people';
 import {endpointQuery} from '../../services/queries';
+import {DiverDives} from '../comments/dives/DiveLists';
 import {
   OfflineBanner,
   QueryView,
@@ -56,7 +57,12 @@ export function DiverScreen({route: {params}}: ScreenProps<'Diver'>) {
           : []
       }>
       <QueryView query={query}>
-        {profile => <DiverHeading profile={profile} />}
+        {profile => (
+          <>
+            <DiverHeading profile={profile} />
+            {!profile.isBlocked && <DiverDives diverId={profile.diver.id} />}
+          </>
+        )}
       </QueryView>
     </Screen>
   );

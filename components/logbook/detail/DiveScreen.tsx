@@ -1,8 +1,7 @@
-import {useRef, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
 import type {Dive} from '../../../models/dive';
 import {positionOf} from '../../../models/logbook/order';
+import {useOwnDiveThread} from '../../comments/dives/useOwnDiveThread';
 import {
   EmptyState,
   RecordsGate,
@@ -18,10 +17,16 @@ import {OwnDive} from './OwnDive';
 import {SwipeBetween} from './SwipeBetween';
 import {useDiveActions} from './useDiveActions';
 
-function DivePage({dive, filter}: {dive: Dive; filter: DiveFilter}) {
+interface Props {
+  dive: Dive;
+  filter: DiveFilter;
+  commentId?: string;
+}
+
+function DivePage({dive, filter, commentId}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const thread = useOwnDiveThread(dive, commentId);
   const actions = useDiveActions(dive);
   const syncState = useSyncState('dive', dive.id);
   const list = useFilteredDives(filter);
@@ -33,15 +38,16 @@ function DivePage({dive, filter}: {dive: Dive; filter: DiveFilter}) {
 
   const turnTo = (other?: Dive) => {
     if (other) {
-      navigation.setParams({id: other.id});
-      scroller.current?.scrollTo({y: 0, animated: false});
+      navigation.setParams({id: other.id, commentId: undefined});
+      thread.scrollRef.current?.scrollTo({y: 0, animated: false});
     }
   };
 
   return (
     <Screen
       scroll
-      scrollRef={scroller}
+      scrollRef={thread.scrollRef}
+      footer={thread.footer}
       title={title}
       subtitle={
         syncState === 'synced' ? undefined : t(`logbook.sync.${syncState}`)
@@ -61,8 +67,9 @@ function DivePage({dive, filter}: {dive: Dive; filter: DiveFilter}) {
       <SwipeBetween
         onPrevious={() => turnTo(newer)}
         onNext={() => turnTo(older)}>
-        <OwnDive key={dive.id} dive={dive} />
+        <OwnDive key={dive.id} dive={dive} chart={thread.chart} />
       </SwipeBetween>
+      {thread.section}
       <NeighbourLinks newer={newer} older={older} onOpen={turnTo} />
     </Screen>
   );
@@ -84,7 +91,11 @@ export function MissingDive() {
 }
 
 export function DiveScreen({route}: ScreenProps<'Dive'>) {
-  const {id, ...filter} = route.params;
+  const {id, commentId, ...filter} = route.params;
   const dive = useRecord('dive', id);
-  return dive ? <DivePage dive={dive} filter={filter} /> : <MissingDive />;
+  return dive ? (
+    <DivePage dive={dive} filter={filter} commentId={commentId} />
+  ) : (
+    <MissingDive />
+  );
 }

@@ -1,3 +1,4 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Dive} from '../../../models/dive';
 import {positionOf, surfaceIntervalSec} from '../../../models/logbook/order';
@@ -9,8 +10,12 @@ import {DiveBody} from './DiveBody';
 import {DiveNotices} from './DiveNotices';
 import {DivePin} from '../../sites/DivePin';
 
+interface Props extends Pick<ComponentProps<typeof DiveBody>, 'chart'> {
+  dive: Dive;
+}
+
 /** One of the diver's own dives, with all that only its owner sees. */
-export function OwnDive({dive}: {dive: Dive}) {
+export function OwnDive({dive, chart}: Props) {
   const {t} = useTranslation();
   const {dives} = useDives();
   const samples = useSamples(dive);
@@ -21,6 +26,7 @@ export function OwnDive({dive}: {dive: Dive}) {
       <DiveBody
         dive={dive}
         samples={samples.data}
+        chart={chart}
         surfaceIntervalSec={earlier && surfaceIntervalSec(earlier, dive)}>
         <DiveGear gearIds={dive.gearIds} />
         <DivePin dive={dive} />

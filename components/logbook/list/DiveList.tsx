@@ -2,6 +2,7 @@ import {memo, useCallback, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import type {Totals} from '../../../models/logbook/totals';
 import type {DiveSummary} from '../../../services/logbook/snapshot';
+import {CommentMark} from '../../comments/dives/CommentMark';
 import {SyncPill} from '../../generic';
 import {useAppNavigation} from '../../navigation';
 import {TotalsBand} from '../Figures';
@@ -17,6 +18,7 @@ interface Props extends DiveFilter {
 const OwnDiveRow = memo(
   ({dive, onOpen}: {dive: DiveSummary; onOpen(id: string): void}) => (
     <DiveRow dive={dive} onPress={() => onOpen(dive.id)}>
+      <CommentMark diveId={dive.id} />
       <SyncPill type="dive" id={dive.id} />
     </DiveRow>
   ),

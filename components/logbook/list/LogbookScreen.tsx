@@ -2,6 +2,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {totalsOf} from '../../../models/logbook/totals';
+import {UnsentCommentsNotice} from '../../comments/UnsentComments';
 import {
   HeaderButton,
   RecordsGate,
@@ -90,6 +91,7 @@ export function LogbookScreen() {
       ]}>
       <SyncNotice />
       <DraftNotice />
+      <UnsentCommentsNotice />
       {(hasDives || typed !== '') && (
         <SearchBox
           label={t('logbook.search')}
