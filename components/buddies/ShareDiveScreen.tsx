@@ -17,7 +17,7 @@ import {
   useWorkspace,
 } from '../generic';
 import {useAppNavigation, type ScreenProps} from '../navigation';
-import {LinkChoices, toggled} from './LinkChoices';
+import {LinkChoices, choiceOf} from './LinkChoices';
 import {useBuddyList} from './useBuddies';
 
 export function ShareDiveScreen({route: {params}}: ScreenProps<'ShareDive'>) {
@@ -87,8 +87,7 @@ export function ShareDiveScreen({route: {params}}: ScreenProps<'ShareDive'>) {
                   subtitle={t('buddies.groups.members', {
                     count: memberLinkIds.length,
                   })}
-                  checked={groupIds.includes(id)}
-                  onPress={() => setGroupIds(toggled(groupIds, id))}
+                  {...choiceOf(id, groupIds, setGroupIds)}
                 />
               ))}
               <SectionHeading inset title={t('buddies.title')} />

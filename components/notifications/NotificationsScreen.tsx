@@ -35,7 +35,7 @@ function NotificationRow({notification}: {notification: Notification}) {
     markRead(workspace, at, id).catch(() => undefined);
   };
   return (
-    <Tappable onPress={open} style={[styles.row, !isRead && styles.unread]}>
+    <Tappable onPress={open} style={styles.row}>
       <NoticeBody
         from={actor}
         title={describeNotification(t, notification)}
@@ -103,6 +103,5 @@ const useStyles = themedStyles(({colors, space}) => ({
     borderBottomWidth: hairline,
     borderColor: colors.divider,
   },
-  unread: {backgroundColor: colors.tint},
   dot: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.accent},
 }));

@@ -31,10 +31,7 @@ export function Reactable(props: Props) {
       open();
     });
   return (
-    <GestureDetector
-      gesture={longPress}
-      touchAction="manipulation"
-      enableContextMenu>
+    <GestureDetector gesture={longPress} touchAction="manipulation">
       <MenuArea {...area} onOpen={open} wasHeld={wasHeld} />
     </GestureDetector>
   );
