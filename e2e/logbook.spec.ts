@@ -1,3 +1,4 @@
+import {befriend} from '../testing/buddies';
 import {SAMPLES, pushDive} from '../testing/dives';
 import {button, expect, field, openTab, shownText, test} from './fixtures';
 
@@ -27,10 +28,20 @@ test('acceptance 1: a new account has an empty logbook with zero totals', async 
   }
 });
 
-test('acceptance 2: saving 18 m for 45 min shows dive #1', async ({
-  diver: {page},
+test('acceptance 2: default buddies are filled in, and saving 18 m for 45 min shows dive #1', async ({
+  apiDiver,
+  openDiver,
 }) => {
+  const diver = await apiDiver();
+  await befriend(diver, await apiDiver('Kelp Diver'), {isDefault: true});
+  await befriend(diver, await apiDiver('Wall Diver'), {isDefault: true});
+  await befriend(diver, await apiDiver('Cave Diver'));
+  const {page} = await openDiver(diver);
   await typeDive(page, 'House Reef', '18', '45');
+  await expect(button(page, /^Remove .* Diver$/)).toHaveText([
+    'Kelp Diver',
+    'Wall Diver',
+  ]);
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', {name: 'Dive #1'})).toBeVisible();
   await expect(figure(page, 'Max depth: 18 m')).toBeVisible();
