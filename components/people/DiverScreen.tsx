@@ -5,6 +5,7 @@ import {getDiver, type PublicProfile} from '../../models/api/people';
 import {refetch} from '../../services/people';
 import {endpointQuery} from '../../services/queries';
 import {DiverDives} from '../comments/dives/DiveLists';
+import {PostsSection} from '../feed/PostList';
 import {
   OfflineBanner,
   QueryView,
@@ -60,6 +61,7 @@ export function DiverScreen({route: {params}}: ScreenProps<'Diver'>) {
         {profile => (
           <>
             <DiverHeading profile={profile} />
+            {!profile.isBlocked && <PostsSection by={profile.diver.id} />}
             {!profile.isBlocked && <DiverDives diverId={profile.diver.id} />}
           </>
         )}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmEmailNotice} from '../account/ConfirmEmailNotice';
 import {Achievements} from '../certifications/Achievements';
+import {PostsSection} from '../feed/PostList';
 import {ListRow, RecordsGate, Screen, Stack, useAccount} from '../generic';
 import {TotalsBand} from '../logbook/Figures';
 import {useDives} from '../logbook/useDives';
@@ -11,7 +12,7 @@ import {PROFILE_LINKS} from './links';
 export function ProfileScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {emailConfirmed} = useAccount();
+  const {id, emailConfirmed} = useAccount();
   const {totals} = useDives();
   return (
     <Screen scroll title={t('common.tabs.Profile')}>
@@ -33,6 +34,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate(screen)}
         />
       ))}
+      <PostsSection by={id} />
     </Screen>
   );
 }

@@ -35,6 +35,11 @@ export function useDiveActions(dive: Dive): SheetAction[] {
       onPress: () => navigation.push('ShareDive', {diveId: id}),
     },
     {
+      icon: 'feed',
+      label: t('feed.postDive'),
+      onPress: () => navigation.push('Compose', {diveId: id}),
+    },
+    {
       icon: 'copy',
       label: t('logbook.detail.another'),
       onPress: () => navigation.navigate('DiveEditor', {likeId: id}),
