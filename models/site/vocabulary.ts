@@ -24,6 +24,8 @@ function corrections(typed: string) {
 export class Vocabulary {
   private readonly entries = new Map<string, number[]>();
   private sorted: string[] = [];
+  /** Beside `sorted`, so that a prefix is one slice. */
+  private sortedEntries: number[][] = [];
   private unsorted: string[] = [];
 
   add(word: string, entry: number) {
@@ -40,12 +42,10 @@ export class Vocabulary {
 
   startingWith(prefix: string) {
     this.sort();
-    const found: number[][] = [];
-    let at = this.placeOf(prefix);
-    for (let word; (word = this.sorted[at])?.startsWith(prefix); at++) {
-      found.push(this.exactly(word));
-    }
-    return found;
+    const from = this.placeOf(prefix);
+    return this.sorted[from]?.startsWith(prefix)
+      ? this.sortedEntries.slice(from, this.placeOf(`${prefix}\uffff`))
+      : [];
   }
 
   /** As `startingWith`, forgiving one wrong, missing, extra or swapped letter. */
@@ -56,10 +56,13 @@ export class Vocabulary {
   sort() {
     if (this.unsorted.length > FEW_NEW_WORDS) {
       this.sorted = this.sorted.concat(this.unsorted).sort();
+      this.sortedEntries = this.sorted.map(this.exactly);
       this.unsorted = [];
     }
     for (let word; (word = this.unsorted.pop());) {
-      this.sorted.splice(this.placeOf(word), 0, word);
+      const at = this.placeOf(word);
+      this.sorted.splice(at, 0, word);
+      this.sortedEntries.splice(at, 0, this.exactly(word));
     }
   }
 

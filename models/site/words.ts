@@ -63,6 +63,9 @@ export class Words {
 
     function take(entries: number[], termNumber: number, matchCost: number) {
       const isLastTerm = termNumber === termCount - 1;
+      if (matchCost >= best.bar) {
+        return;
+      }
       for (let at = 0, end = entries.length; at < end; at++) {
         const entry = entries[at]!;
         if (termsMatched[entry] !== termNumber) {
@@ -70,8 +73,7 @@ export class Words {
         }
         termsMatched[entry] = termNumber + 1;
         let cost = (costSoFar[entry]! += matchCost);
-        if (isLastTerm) {
-          cost += baseCost[entry]!;
+        if (isLastTerm && (cost += baseCost[entry]!) < best.bar) {
           cost += wordCount[entry]! > termCount ? WORDS_NOT_ASKED_FOR : 0;
           if (cost < best.bar && (cost += tieBreak(entry)) < best.bar) {
             best.offer(entry, cost);
@@ -82,7 +84,9 @@ export class Words {
 
     terms.forEach((term, termNumber) => {
       for (const [cost, lists] of this.matchesOf(term, options.typos)) {
-        lists.forEach(entries => take(entries, termNumber, cost));
+        for (const entries of lists) {
+          take(entries, termNumber, cost);
+        }
       }
     });
     return best.entries;
