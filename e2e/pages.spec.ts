@@ -1,5 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {createPage, deletePage} from '../models/api/pages';
+import {
+  addPageManager,
+  createPage,
+  deletePage,
+  setPageFollow,
+} from '../models/api/pages';
+import {aDive, pushDive} from '../testing/dives';
 import {button, expect, field, openTab, shownText, test} from './fixtures';
 
 const club = (name: string) => ({
@@ -62,4 +68,49 @@ test('pages: a page is created, found by name and followed', async ({
   await expect(button(visitor, 'lagune.example')).toBeVisible();
   await button(visitor, 'Follow').click();
   await expect(shownText(visitor, 'Business · 2 followers')).toBeVisible();
+});
+
+test('pages: a manager publishes a dive', async ({apiDiver, openDiver}) => {
+  const [owner, manager] = [
+    await apiDiver('Club Owner'),
+    await apiDiver('Club Manager'),
+  ];
+  const {id} = await owner.api.call(createPage, club('Quarry Club'));
+  await owner.api.call(addPageManager, {id, handle: manager.handle});
+  const dive = aDive({siteNameFree: 'Club Quarry'});
+  await pushDive(manager.api, dive);
+
+  const {page} = await openDiver(manager, `/dives/${dive.id}`);
+  await expect(shownText(page, 'Club Quarry').first()).toBeVisible();
+  await button(page, 'More actions').last().click();
+  await button(page, 'Publish to a page').click();
+  await button(page, 'Quarry Club').click();
+  await button(page, /^Make .*public/i).click();
+  await expect(shownText(page, 'Published to Quarry Club')).toBeVisible();
+
+  const {page: visitor} = await openDiver('Reef Diver', `/pages/${id}`);
+  await expect(shownText(visitor, 'Club Quarry')).toBeVisible();
+});
+
+test('pages: a post as the page reaches its followers’ feeds', async ({
+  apiDiver,
+  openDiver,
+}) => {
+  const [owner, follower] = [
+    await apiDiver('Club Owner'),
+    await apiDiver('Club Member'),
+  ];
+  const {id} = await owner.api.call(createPage, club('Pier Club'));
+  await follower.api.call(setPageFollow, {id, on: true});
+
+  const {page} = await openDiver(owner, `/pages/${id}`);
+  await button(page, 'Post as this page').click();
+  await field(page, /Caption/).fill('Night dive on Friday');
+  await button(page, 'Post').click();
+  await expect(button(page, 'Post as this page')).toBeVisible();
+  await expect(shownText(page, 'Night dive on Friday')).toBeVisible();
+
+  const {page: feed} = await openDiver(follower, '/feed');
+  await expect(shownText(feed, 'Night dive on Friday')).toBeVisible();
+  await expect(shownText(feed, 'Pier Club')).toBeVisible();
 });

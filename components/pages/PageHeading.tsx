@@ -2,10 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {setPageFollow, type Page} from '../../models/api/pages';
 import {Avatar, Button, Row, Stack, Text, attempt, useFormat} from '../generic';
+import {useAppNavigation} from '../navigation';
 import {usePageChange} from './usePage';
 
-function PageButtons({page: {id, following}}: {page: Page}) {
+function PageButtons({page: {id, role, following}}: {page: Page}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const change = usePageChange();
 
   return (
@@ -19,6 +21,14 @@ function PageButtons({page: {id, following}}: {page: Page}) {
           attempt(() => change(setPageFollow, {id, on: !following}))
         }
       />
+      {role && (
+        <Button
+          style={styles.button}
+          icon="edit"
+          label={t('pages.post')}
+          onPress={() => navigation.navigate('Compose', {pageId: id})}
+        />
+      )}
     </Row>
   );
 }

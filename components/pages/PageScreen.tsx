@@ -2,7 +2,8 @@ import {useInfiniteQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {listPageDives, unpublishDive, type Page} from '../../models/api/pages';
 import {pagedQuery} from '../../services/queries';
-import {DiveRow} from '../logbook/list/DiveRow';
+import {DiveCardRow} from '../comments/dives/DiveCardView';
+import {PostsSection} from '../feed/PostList';
 import {
   Button,
   OfflineBanner,
@@ -36,6 +37,7 @@ function PageContent({page}: {page: Page}) {
         <>
           <PageHeading page={page} />
           <PageContact page={page} />
+          <PostsSection by={id} />
           <SectionHeading inset title={t('pages.dives.title')} />
         </>
       }
@@ -48,7 +50,7 @@ function PageContent({page}: {page: Page}) {
       }
       renderItem={({item}) => (
         <>
-          <DiveRow dive={item} />
+          <DiveCardRow card={item} />
           {(role || item.owner.id === diverId) && (
             <Button
               kind="plain"

@@ -3,6 +3,7 @@ import type {Dive} from '../../../models/dive';
 import {confirm, showToast, useWorkspace} from '../../generic';
 import type {SheetAction} from '../../generic/overlays';
 import {useAppNavigation} from '../../navigation';
+import {usePublishAction} from '../../pages/usePublishAction';
 
 /** The menu of one of the diver's own dives. */
 export function useDiveActions(dive: Dive): SheetAction[] {
@@ -10,6 +11,7 @@ export function useDiveActions(dive: Dive): SheetAction[] {
   const navigation = useAppNavigation();
   const dives = useWorkspace().records.of('dive');
   const {id, diveNumber: number} = dive;
+  const publish = usePublishAction(dive);
 
   const remove = async () => {
     const agreed = await confirm({
@@ -39,6 +41,7 @@ export function useDiveActions(dive: Dive): SheetAction[] {
       label: t('feed.postDive'),
       onPress: () => navigation.push('Compose', {diveId: id}),
     },
+    ...publish,
     {
       icon: 'copy',
       label: t('logbook.detail.another'),
