@@ -20,7 +20,6 @@ import {
   useWorkspace,
 } from '../generic';
 import {useAppNavigation} from '../navigation';
-import {openPath} from '../navigation/openPath';
 import {useSafetyActions} from '../people/safety';
 import {ReactionChips} from '../reactions';
 import {Carousel} from './Carousel';
@@ -78,7 +77,7 @@ function Byline({post, onDeleted}: Props) {
         onPress={() =>
           author
             ? navigation.push('Diver', {id: author.id})
-            : openPath(`/pages/${page?.id}`)
+            : page && navigation.push('Page', {id: page.id})
         }>
         <Avatar name={name} mediaId={author?.avatarMediaId} />
         <View style={styles.grow}>
