@@ -48,7 +48,7 @@ export const comments = {
     delete: 'Not deleted',
     discard: 'Discard',
     discardTitle: 'Discard this text?',
-    empty: 'Everything you wrote has been sent',
+    empty: 'Nothing needs your attention',
   },
   dive: {
     title: 'Dive',
