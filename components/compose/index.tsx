@@ -1,0 +1,3 @@
+export {Composer, type ComposerContext} from './Composer';
+export {RichText} from './RichText';
+export {useDraft} from './useDraft';
