@@ -19,6 +19,8 @@ import {
 import {DiveScreen} from '../../logbook/detail/DiveScreen';
 import type {ScreenProps} from '../../navigation';
 import {useSafetyActions} from '../../people/safety';
+import {CommentComposer} from '../CommentComposer';
+import {Comments} from '../Comments';
 import {RefusedComments} from '../RefusedComment';
 import {useThread} from '../useThread';
 import {DiveReactions} from './DiveReactions';
@@ -38,7 +40,7 @@ function OthersDive({
     {targetType: 'dive', targetId: id},
     data && commentId,
   );
-  const chart = useChartPins(thread, true);
+  const chart = useChartPins(thread, data?.dive.commentsOff);
   const packed = data?.packedProfile;
   const samples = useMemo(
     () => (packed ? unpackSamples(packed) : undefined),
@@ -75,13 +77,15 @@ function OthersDive({
       actions={
         data && [{icon: 'more', label: t('common.more'), onPress: openMenu}]
       }
-      top={<OfflineBanner />}>
+      top={<OfflineBanner />}
+      footer={data && <CommentComposer thread={thread} samples={samples} />}>
       <QueryView query={query}>
         {({dive, owner}) => (
           <>
             <ShownDiveBody {...{dive, owner, samples, chart}}>
               <DiveReactions thread={thread} />
             </ShownDiveBody>
+            <Comments thread={thread} samples={samples} />
           </>
         )}
       </QueryView>

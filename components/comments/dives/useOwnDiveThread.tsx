@@ -1,9 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import type {Dive} from '../../../models/dive';
 import {diveActivityOf} from '../../../services/comments/activity';
-import {Stack, useWorkspace} from '../../generic';
+import {Button, Stack, useWorkspace} from '../../generic';
 import {useSamples} from '../../logbook/useSamples';
+import {CommentComposer} from '../CommentComposer';
+import {Comments} from '../Comments';
 import {useThread, type ThreadView} from '../useThread';
 import {useDiveActivity} from './CommentMark';
 import {DiveReactions} from './DiveReactions';
@@ -28,24 +32,43 @@ function useMarkRead({controls: {target}, query: {data}}: ThreadView) {
 
 /** The parts that sharing and comments add to the owner's Dive Detail. */
 export function useOwnDiveThread(dive: Dive, commentId?: string) {
-  const {isLoading} = useSamples(dive);
+  const {t} = useTranslation();
+  const {data: samples, isLoading} = useSamples(dive);
   const thread = useThread(
     {targetType: 'dive', targetId: dive.id},
     isLoading ? undefined : commentId,
   );
-  const chart = useChartPins(thread, true);
+  const closed = !!dive.commentsOff;
+  const chart = useChartPins(thread, closed);
+  const {focus} = thread.controls;
+  // Most dives are private, and their page should not give up room to a text box.
+  const hasComposer =
+    useStore(focus, state => state.isWriting) || dive.visibility !== 'private';
   useMarkRead(thread);
 
   return {
     chart,
     scrollRef: thread.scrollRef,
-    footer: null,
+    footer: hasComposer && (
+      <CommentComposer key={dive.id} {...{thread, samples, closed}} />
+    ),
     section: (
       <>
         <VisibilityControl dive={dive} isOnServer={thread.isOnServer} />
         <Stack padded>
           <DiveReactions thread={thread} />
         </Stack>
+        <Comments {...{thread, samples, closed}} />
+        {!hasComposer && !closed && (
+          <Stack padded>
+            <Button
+              kind="secondary"
+              icon="comment"
+              label={t('comments.add')}
+              onPress={() => focus.setState({isWriting: true})}
+            />
+          </Stack>
+        )}
       </>
     ),
   };
