@@ -36,7 +36,7 @@ const expectLoaded = (page: Page, size: string) =>
     )
     .toBeGreaterThan(0);
 
-test('feed: a photo post outlives a restart as a draft and reaches a follower', async ({
+test('feed: a photo post outlives a restart as a draft, reaches a follower and takes a comment', async ({
   openDiver,
   apiDiver,
 }) => {
@@ -63,6 +63,12 @@ test('feed: a photo post outlives a restart as a draft and reaches a follower', 
   await button(page, 'Photo 2 of 2').click();
   await expectLoaded(page, 'full');
   await page.goBack();
+  await button(page, 'Comment').click();
+  await page.getByRole('textbox').fill('Lovely light');
+  await button(page, /^Send/).click();
+  await expect(shownText(page, 'Lovely light')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, '1 comment')).toBeVisible();
 
   await button(author.page, /^Actions for the post/).click();
   await button(author.page, 'Delete post').click();

@@ -5,6 +5,7 @@ import type {Post} from '../../models/api/posts';
 import {publisherOf} from '../../services/posts/publisher';
 import {hairline, themedStyles} from '../../stylesheets';
 import {DiveCardView} from '../comments/dives/DiveCardView';
+import {RichText} from '../compose/RichText';
 import {
   Avatar,
   Icon,
@@ -115,12 +116,12 @@ export const PostCard = memo((props: Props) => {
         gap="sm"
         style={[styles.body, post.media.length > 0 && styles.belowMedia]}>
         {!!caption && (
-          <Text
+          <RichText
+            text={caption}
             selectable={opened}
             onPress={opened ? undefined : open}
-            numberOfLines={opened ? undefined : LINES_IN_LIST}>
-            {caption}
-          </Text>
+            numberOfLines={opened ? undefined : LINES_IN_LIST}
+          />
         )}
         {post.dive && <DiveCardView card={post.dive} />}
         <Row top>

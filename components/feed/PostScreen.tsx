@@ -5,6 +5,8 @@ import {getPost} from '../../models/api/posts';
 import {isFinalRefusal} from '../../services/api/errors';
 import {showCommentCount} from '../../services/posts/lists';
 import {endpointQuery} from '../../services/queries';
+import {CommentComposer} from '../comments/CommentComposer';
+import {Comments} from '../comments/Comments';
 import {RefusedComments} from '../comments/RefusedComment';
 import {useThread} from '../comments/useThread';
 import {
@@ -50,11 +52,13 @@ export function PostScreen({route}: ScreenProps<'Post'>) {
       scroll
       scrollRef={thread.scrollRef}
       title={t('feed.post')}
-      top={<OfflineBanner />}>
+      top={<OfflineBanner />}
+      footer={query.data && <CommentComposer thread={thread} />}>
       <QueryView query={query}>
         {post => (
           <>
             <PostCard opened post={post} onDeleted={navigation.goBack} />
+            <Comments thread={thread} />
           </>
         )}
       </QueryView>
