@@ -1,5 +1,6 @@
 import {accountsFeature} from './accounts';
 import {buddiesFeature} from './buddies';
+import {chatFeature} from './chat';
 import {commentsFeature} from './comments';
 import type {Feature} from './context';
 import {divesFeature} from './dives';
@@ -27,6 +28,7 @@ export const FEATURES: Feature[] = [
   exportFeature,
   divesFeature,
   commentsFeature,
+  chatFeature,
   pagesFeature,
   postsFeature,
   mediaFeature,

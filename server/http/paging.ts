@@ -1,6 +1,9 @@
 import type {z} from 'zod';
 import {Refusal} from '../../models/api/refusal';
 
+export const toCursor = (position: unknown) =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
+
 /** Makes a page of rows that were fetched with `limit(size + 1)`. */
 export function toPage<Row>(
   rows: Row[],
@@ -11,9 +14,7 @@ export function toPage<Row>(
   const last = rows.length > size ? items.at(-1) : undefined;
   return {
     items,
-    next: last
-      ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url')
-      : null,
+    next: last ? toCursor(positionOf(last)) : null,
   };
 }
 

@@ -67,6 +67,49 @@ CREATE TABLE "sent_invitations" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"key" text,
+	"name" text,
+	"page_id" uuid,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"erasures" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "conversations_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_members" (
+	"conversation_id" uuid NOT NULL,
+	"diver_id" uuid NOT NULL,
+	"peer_id" uuid,
+	"as_page" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"hidden_position" bigint DEFAULT 0 NOT NULL,
+	"read_position" bigint DEFAULT 0 NOT NULL,
+	"outlook" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"join_order" bigserial NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversation_members_conversation_id_diver_id_pk" PRIMARY KEY("conversation_id","diver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"seq" bigint NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"as_page_id" uuid,
+	"text" text NOT NULL,
+	"search_text" text NOT NULL,
+	"reply_to_id" uuid,
+	"dive_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"thread_id" text NOT NULL,
@@ -319,6 +362,13 @@ ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_from_id_accounts_id_fk" FO
 ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_to_id_accounts_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dive_shares" ADD CONSTRAINT "dive_shares_held_for_link_id_buddy_links_id_fk" FOREIGN KEY ("held_for_link_id") REFERENCES "public"."buddy_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sent_invitations" ADD CONSTRAINT "sent_invitations_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_diver_id_accounts_id_fk" FOREIGN KEY ("diver_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_peer_id_accounts_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_accounts_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_reply_to_id_messages_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_accounts_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +407,13 @@ CREATE UNIQUE INDEX "dive_shares_to_id_source_dive_id_index" ON "dive_shares" US
 CREATE UNIQUE INDEX "dive_shares_held_for_link_id_source_dive_id_index" ON "dive_shares" USING btree ("held_for_link_id","source_dive_id");--> statement-breakpoint
 CREATE INDEX "dive_shares_from_id_index" ON "dive_shares" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "sent_invitations_sender_id_index" ON "sent_invitations" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "conversations_page_id_index" ON "conversations" USING btree ("page_id");--> statement-breakpoint
+CREATE INDEX "conversation_members_diver_id_index" ON "conversation_members" USING btree ("diver_id");--> statement-breakpoint
+CREATE INDEX "conversation_members_peer_id_index" ON "conversation_members" USING btree ("peer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_reply_to_id_index" ON "messages" USING btree ("reply_to_id");--> statement-breakpoint
 CREATE INDEX "comments_thread_id_position_index" ON "comments" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "comments_author_id_thread_id_index" ON "comments" USING btree ("author_id","thread_id");--> statement-breakpoint
 CREATE INDEX "top_level_comments" ON "comments" USING btree ("thread_id","position") WHERE parent_id is null;--> statement-breakpoint
