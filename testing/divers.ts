@@ -27,6 +27,6 @@ export async function createDiver(address: string, name = 'Reef Diver') {
     api,
     credentials,
     /** What the app keeps in the keychain. */
-    savedSession: {...tokens, account, address},
+    savedSession: {...tokens, account, address, logbookName: account.id},
   };
 }

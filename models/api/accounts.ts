@@ -10,6 +10,7 @@ import {text} from '../text';
 import {endpoint, nothing} from './contract';
 
 const token = text(1000);
+const typedPassword = z.string().min(1).max(200);
 
 export const sessionSchema = z.object({
   accessToken: z.string(),
@@ -46,7 +47,7 @@ export const signIn = endpoint({
   method: 'POST',
   path: '/auth/sign-in',
   summary: 'Start a session',
-  input: z.object({email: emailSchema, password: z.string().min(1).max(200)}),
+  input: z.object({email: emailSchema, password: typedPassword}),
   output: sessionSchema,
 });
 
@@ -120,4 +121,12 @@ export const saveProfile = endpoint({
   summary: 'Create or change the handle and display name',
   input: profileInputSchema,
   output: accountSchema,
+});
+
+export const deleteAccount = endpoint({
+  method: 'POST',
+  path: '/account/delete',
+  summary: 'Delete the account and everything in it, for good',
+  input: z.object({password: typedPassword}),
+  output: nothing,
 });

@@ -82,6 +82,7 @@ export const pullChanges = endpoint({
     records: z.array(serverRecordSchema),
     cursor: version,
     more: z.boolean(),
+    accountId: z.string(),
     lost: z.array(lostRangeSchema),
   }),
 });

@@ -5,6 +5,9 @@ import type {RecordType, SyncedRecord} from './record';
 /** Deleting and restoring merge like an edit of a field with this name. */
 export const DELETED = '$deleted';
 
+/** In an edit, stands for the whole record, absent fields included. */
+export const EVERY_FIELD = '$all';
+
 export function withLinkedFields(
   {linkedFields = []}: RecordType<SyncedRecord>,
   fields: string[],

@@ -1,6 +1,7 @@
 import type {Edit, Fields} from '../api/sync';
 import {
   DELETED,
+  EVERY_FIELD,
   differingFields,
   supersede,
   withFieldsFrom,
@@ -61,9 +62,16 @@ export function mergeRecord(
   );
   const rivalOf = (field: string) =>
     unseen.find(stamp => stamp.fields.includes(field));
+  const everyField = [
+    ...Object.keys({...stored.data, ...incoming.data}),
+    DELETED,
+  ];
   const edits = incoming.edits.map(edit => ({
     at: edit.at,
-    fields: withLinkedFields(type, edit.fields),
+    fields: withLinkedFields(
+      type,
+      edit.fields.includes(EVERY_FIELD) ? everyField : edit.fields,
+    ),
   }));
 
   let won = edits.map(({at, fields}) => ({

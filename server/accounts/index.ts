@@ -1,6 +1,7 @@
 import {getServerInfo} from '../../models/api/accounts';
 import type {Feature} from '../context';
 import {serveConfirmation} from './confirmation';
+import {serveDeletion} from './deletion';
 import {servePasswordReset} from './passwordReset';
 import {serveProfile} from './profile';
 import {endIdleSessions} from './sessions';
@@ -16,6 +17,7 @@ export const accountsFeature: Feature = {
     serveConfirmation(context, router);
     servePasswordReset(context, router);
     serveProfile(context, router);
+    serveDeletion(context, router);
   },
   jobs: [endIdleSessions],
 };

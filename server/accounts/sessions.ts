@@ -7,7 +7,7 @@ import type {Context, Job} from '../context';
 import {preparedQuery} from '../db/prepared';
 import {sessionRoom} from '../realtime';
 import {readAccount} from './queries';
-import {accounts, profiles, sessions} from './tables';
+import {accounts, orphanedSessions, profiles, sessions} from './tables';
 
 export const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 /** Counted from the last use: many divers dive once a year. */
@@ -115,7 +115,13 @@ export async function renewAccess(context: Context, refreshToken: string) {
     )
     .returning();
   if (!session) {
-    throw signedOut();
+    const orphans = await context.db.$count(
+      orphanedSessions,
+      eq(orphanedSessions.refreshTokenHash, digest(refreshToken)),
+    );
+    throw orphans > 0
+      ? new Refusal(401, 'accountDeleted', 'This account was deleted.')
+      : signedOut();
   }
   return signAccessToken(context, session.id);
 }

@@ -44,3 +44,8 @@ export const sessions = pgTable(
   },
   table => [index().on(table.accountId)],
 );
+
+/** Sessions of deleted accounts, so that their devices learn to erase themselves. */
+export const orphanedSessions = pgTable('orphaned_sessions', {
+  refreshTokenHash: text().primaryKey(),
+});

@@ -1,6 +1,7 @@
 import {and, eq, gt, inArray, lt, lte, sql} from 'drizzle-orm';
 import type {AttachmentRef} from '../../models/api/sync';
 import {DAY} from '../../models/time';
+import {accounts} from '../accounts/tables';
 import type {Job} from '../context';
 import type {Db} from '../db';
 import {attachments, records, syncCounters} from './tables';
@@ -35,6 +36,7 @@ export async function changesAfter(
     records: page,
     cursor,
     more: cursor < counter.version,
+    accountId: ownerId,
     lost: counter.lost,
   };
 }
@@ -70,6 +72,21 @@ export async function readAttachments(
     rows.map(row => [row.recordId + row.id, row.content]),
   );
   return wanted.map(({recordId, id}) => contents.get(recordId + id) ?? null);
+}
+
+/**
+ * After a restore, moves each counter past any version that was given out
+ * since the backup, and notes the gap so that devices send it again.
+ */
+export async function markLostVersions(tx: Db, now: number) {
+  // No account saves a thousand records a millisecond.
+  const upTo = now * 1000;
+  await tx.execute(sql`
+    insert into ${syncCounters} (owner_id) select id from ${accounts} on conflict do nothing`);
+  await tx.update(syncCounters).set({
+    version: upTo,
+    lost: sql`${syncCounters.lost} || jsonb_build_object('after', ${syncCounters.version}, 'upTo', ${upTo}::bigint)`,
+  });
 }
 
 export const purgeTombstones: Job = {

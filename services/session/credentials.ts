@@ -12,7 +12,7 @@ export interface Tokens {
 export function createCredentials(
   address: string,
   tokens: Tokens,
-  onEnded: () => void,
+  onEnded: (refusal: Refusal) => void,
 ): Credentials {
   const api = createApi({address});
   let {accessToken} = tokens;
@@ -25,7 +25,7 @@ export function createCredentials(
       }));
     } catch (error) {
       if (error instanceof Refusal && error.body.status === 401) {
-        onEnded();
+        onEnded(error);
       }
       throw error;
     } finally {

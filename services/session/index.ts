@@ -13,7 +13,13 @@ import type {Clock} from '../../models/time';
 import {createApi, type Api, type Credentials} from '../api';
 import {callChecked} from '../api/checked';
 import {createWorkspace, type Workspace} from '../workspace';
+import {watchForRestore} from './serverEra';
 import {createCredentials} from './credentials';
+import {
+  findLogbookName,
+  forgetLogbookName,
+  rememberLogbookName,
+} from './localLogbooks';
 
 export interface Device {
   openStorage(name: string): KeyValueStore;
@@ -34,7 +40,7 @@ export type SessionState =
   | {status: 'needsProfile'; account: Account}
   | {status: 'signedIn'; account: Account; workspace: Workspace};
 
-type Saved = accounts.Session & {address: string};
+type Saved = accounts.Session & {address: string; logbookName: string};
 
 const ADDRESS_KEY = 'serverAddress';
 
@@ -118,39 +124,36 @@ export class Session {
     return this.updateAccount(accounts.getAccount, {});
   }
 
-  /**
-   * Clears the account's data from the device. If some of it is unsent, it
-   * stays for the next sign-in, unless `discardUnsent` says otherwise.
-   */
-  async signOut({discardUnsent = false} = {}) {
+  /** Clears the account from the device; unsent work stays for the next sign-in. */
+  async signOut() {
     const {saved, workspace} = this.current ?? {};
-    const isUnsent = async () =>
-      (await workspace?.countUnsent().catch(() => 1)) !== 0;
-    const keepsData = !discardUnsent && (await isUnsent());
+    const unsent = await workspace?.countUnsent().catch(() => 1);
     if (saved) {
       const {address, refreshToken} = saved;
       createApi({address})
         .call(accounts.signOut, {refreshToken})
         .catch(() => undefined);
     }
-    await this.end({status: 'signedOut'}, async () => {
-      await workspace?.cache.clear();
-      if (!keepsData) {
-        await workspace?.storage.clear();
-        await workspace?.files.clear();
-      }
-    });
+    await this.end({status: 'signedOut'}, {keepsLogbook: Boolean(unsent)});
+  }
+
+  async deleteAccount(password: string) {
+    await this.api.call(accounts.deleteAccount, {password});
+    await this.end({status: 'signedOut'}, {keepsLogbook: false});
   }
 
   private async begin<Input extends z.ZodType>(
     endpoint: Endpoint<Input, typeof accounts.sessionSchema>,
     input: z.input<Input>,
   ) {
-    const {address} = this;
-    const saved = {
-      ...(await callChecked(createApi({address}), endpoint, input)),
+    const {address, deviceStorage} = this;
+    const started = await callChecked(createApi({address}), endpoint, input);
+    const logbookName = await findLogbookName(
+      deviceStorage,
       address,
-    };
+      started.account,
+    );
+    const saved = {...started, address, logbookName};
     await this.close();
     await this.device.secret.write(JSON.stringify(saved));
     this.open(saved);
@@ -170,36 +173,50 @@ export class Session {
   }
 
   private open(saved: Saved) {
-    const credentials = createCredentials(saved.address, saved, () => {
+    const credentials = createCredentials(saved.address, saved, ({body}) => {
       if (this.current?.credentials === credentials) {
-        void this.end({status: 'signedOut', expired: saved.account});
+        const keepsLogbook = body.code !== 'accountDeleted';
+        const expired = keepsLogbook ? saved.account : undefined;
+        void this.end({status: 'signedOut', expired}, {keepsLogbook});
       }
     });
     this.current = {saved, credentials};
     this.publish();
   }
 
+  /** Starts the features again with an empty cache. */
+  private async reopen(workspace: Workspace) {
+    const {current} = this;
+    if (current?.workspace === workspace) {
+      this.state.setState({status: 'starting'}, true);
+      await this.close();
+      await workspace.cache.clear().finally(() => this.open(current.saved));
+    }
+  }
+
   private publish() {
     const current = this.current!;
-    const {account, address} = current.saved;
+    const {account, address, logbookName} = current.saved;
     if (!account.profile) {
       this.state.setState({status: 'needsProfile', account}, true);
       return;
     }
     if (!current.workspace) {
       const {openStorage, network, now, onWorkspace} = this.device;
-      current.workspace = createWorkspace({
+      const workspace = createWorkspace({
         diverId: account.id,
         address,
         network,
         now,
         credentials: current.credentials,
-        storage: openStorage(`logbook-${account.id}`),
+        storage: openStorage(`logbook-${logbookName}`),
         cache: openStorage(`cache-${account.id}`),
         files: this.device.openFiles(`media-${account.id}`),
       });
-      onWorkspace?.(current.workspace);
-      current.workspace.start();
+      current.workspace = workspace;
+      watchForRestore(workspace, () => this.reopen(workspace));
+      onWorkspace?.(workspace);
+      workspace.start();
     }
     this.state.setState(
       {status: 'signedIn', account, workspace: current.workspace},
@@ -213,13 +230,36 @@ export class Session {
     await workspace?.close();
   }
 
-  private async end(state: SessionState, tidy?: () => Promise<void>) {
+  private async end(
+    state: SessionState,
+    {keepsLogbook}: {keepsLogbook: boolean},
+  ) {
+    if (!this.current) {
+      return;
+    }
+    const {
+      saved: {address, account, logbookName},
+      workspace,
+    } = this.current;
     this.state.setState({status: 'starting'}, true);
     try {
-      await Promise.all([this.close(), this.device.secret.clear()]);
-      await tidy?.();
+      await this.close();
+      if (keepsLogbook) {
+        await rememberLogbookName(
+          this.deviceStorage,
+          address,
+          account,
+          logbookName,
+        );
+      } else {
+        await workspace?.storage.clear();
+        await forgetLogbookName(this.deviceStorage, address, account);
+      }
+      await workspace?.cache.clear();
     } finally {
-      this.state.setState(state, true);
+      await this.device.secret
+        .clear()
+        .finally(() => this.state.setState(state, true));
     }
   }
 }

@@ -24,6 +24,8 @@ export interface LocalRecord {
 export interface StoreHeader {
   format: number;
   deviceId: string;
+  /** The account that `cursor` and the records' versions count in. */
+  accountId?: string;
   cursor: number;
   /** Versions that the server lost, up to here, have been queued again. */
   repairedUpTo: number;

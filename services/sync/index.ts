@@ -10,6 +10,8 @@ export interface SyncStatus {
   running: boolean;
   /** False until a pull has finished since the app started. */
   caughtUp: boolean;
+  /** Changes whenever the server is restored from a backup. */
+  serverEra?: number;
   /** Why the last attempt failed; it is tried again by itself. */
   error?: unknown;
 }
@@ -68,8 +70,8 @@ export class Sync {
       // Pulling comes first: it may tell of a restore, which changes the queue.
       if (this.mustPull || cursor < this.announcedCursor) {
         this.mustPull = false;
-        await this.puller.pullAll();
-        this.status.setState({caughtUp: true});
+        const serverEra = await this.puller.pullAll();
+        this.status.setState({caughtUp: true, serverEra});
       }
       if (await this.pusher.pushAll()) {
         this.request();

@@ -2,16 +2,14 @@ import equal from 'fast-deep-equal';
 import {
   MAX_RECORDS_PER_PULL,
   pullChanges,
-  type LostRange,
   type ServerRecord,
 } from '../../models/api/sync';
-import {DELETED} from '../../models/sync/fields';
 import type {Api} from '../api';
 import {callChecked} from '../api/checked';
 import {Unreachable} from '../api/errors';
-import {editableFields} from '../store/edits';
 import type {LocalRecord} from '../store/layout';
 import type {RecordStore} from '../store/recordStore';
+import {lastLostVersion, planRepair} from './repair';
 
 /** The server's copy, for a record with nothing left to send. */
 export function adopted(
@@ -24,47 +22,6 @@ export function adopted(
   return {...server, data: data ?? null, seq: local?.seq ?? 0, edits: []};
 }
 
-/** Queues a record whole, as of its last edit, beneath any newer saves. */
-function requeued(record: LocalRecord, {after}: LostRange): LocalRecord {
-  const data = record.data ?? {};
-  const queued = record.edits.flatMap(edit => edit.fields);
-  const seq = record.seq + 1;
-  const whole = {
-    seq,
-    at: Date.parse(String(data.updatedAt)) || 0,
-    fields: [...editableFields(data), DELETED].filter(
-      field => !queued.includes(field),
-    ),
-  };
-  return {
-    ...record,
-    seq,
-    version: after,
-    attachmentSeq: seq,
-    edits: [...record.edits, whole],
-  };
-}
-
-/** After the server was restored from a backup, sends again what it lacks. */
-function repair(store: RecordStore, lost: LostRange[]) {
-  return store.write(({repairedUpTo}) => {
-    const ranges = lost.filter(({upTo}) => upTo > repairedUpTo);
-    if (ranges.length === 0) {
-      return {};
-    }
-    const records = [...store.byId.values()].flatMap(record => {
-      const range = ranges.find(
-        ({after, upTo}) => record.version > after && record.version <= upTo,
-      );
-      return range ? requeued(record, range) : [];
-    });
-    return {
-      records,
-      header: {repairedUpTo: Math.max(...ranges.map(({upTo}) => upTo))},
-    };
-  });
-}
-
 export class Puller {
   private pageSize = MAX_RECORDS_PER_PULL;
 
@@ -73,12 +30,16 @@ export class Puller {
     private readonly api: Api,
   ) {}
 
+  /** Resolves to a number that changes whenever the server is restored. */
   async pullAll() {
     const {store} = this;
-    for (let more = true; more;) {
+    for (;;) {
       const {cursor} = await store.readHeader();
       const page = await this.fetchPage(cursor);
-      await repair(store, page.lost);
+      await store.write(header => planRepair(store, header, page));
+      if ((await store.readHeader()).cursor !== cursor) {
+        continue;
+      }
       await store.write(() => ({
         header: page.cursor === cursor ? undefined : {cursor: page.cursor},
         records: page.records.flatMap(server => {
@@ -90,7 +51,9 @@ export class Puller {
           return isNews ? adopted(server, local) : [];
         }),
       }));
-      more = page.more;
+      if (!page.more) {
+        return lastLostVersion(page);
+      }
     }
   }
 
