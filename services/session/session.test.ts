@@ -26,7 +26,10 @@ afterAll(() => {
   return server.close();
 });
 
-const kept = device => (devices.push(device), device);
+function kept(device) {
+  devices.push(device);
+  return device;
+}
 const statusOf = device => device.session.state.getState().status;
 const divesOf = device => device.workspace.records.of('dive');
 const goOffline = () => (proxy.faultFor = () => 'lostRequest');
