@@ -1,4 +1,5 @@
 import {followBuddies} from './buddies/list';
+import {messageQueue} from './chat/queue';
 import {startComments} from './comments';
 import {recordMediaOf} from './media/recordMedia';
 import {logbookOf} from './logbook';
@@ -14,6 +15,7 @@ const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
   followPeople,
   followBuddies,
   reactionsOf,
+  messageQueue,
   startComments,
   recordMediaOf,
   publisherOf,
