@@ -1,5 +1,25 @@
 import type {ScreenTable} from '../navigation/screenTable';
+import {useInboxBadge} from './inbox/useInbox';
 
-export type ChatParams = {};
+export type ChatParams = {
+  Inbox: undefined;
+  Rooms: undefined;
+  Chat: {id: string; messageId?: string};
+  ChatInfo: {id: string};
+};
 
-export const chatScreens: ScreenTable<ChatParams> = {};
+export const chatScreens: ScreenTable<Omit<ChatParams, 'Chat'>> = {
+  Inbox: {
+    path: 'inbox',
+    screen: () => require('./inbox/InboxScreen').InboxScreen,
+    useBadge: useInboxBadge,
+  },
+  Rooms: {
+    path: 'rooms',
+    screen: () => require('./inbox/RoomsScreen').RoomsScreen,
+  },
+  ChatInfo: {
+    path: 'chats/:id/info',
+    screen: () => require('./inbox/ChatInfoScreen').ChatInfoScreen,
+  },
+};
