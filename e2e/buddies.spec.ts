@@ -1,13 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {signIn} from '../models/api/accounts';
 import {inviteBuddy, listBuddies, saveBuddyGroup} from '../models/api/buddies';
 import {listOffers, shareDive} from '../models/api/shares';
-import {createApi} from '../services/api';
-import {createCredentials} from '../services/session/credentials';
 import {befriend} from '../testing/buddies';
 import {PASSWORD} from '../testing/divers';
 import {SAMPLES, pushDive} from '../testing/dives';
-import {button, expect, field, shownText, test} from './fixtures';
+import {button, expect, field, openTab, shownText, test} from './fixtures';
 
 const figure = (page, name) => page.getByRole('group', {name, exact: true});
 const check = (page, name) => page.getByRole('checkbox', {name}).click();
@@ -91,16 +88,8 @@ test('acceptance 8: a group share reaches two buddies, and the invitee after sig
   await field(page, 'Display name').fill('Invited Diver');
   await field(page, 'Handle').fill('invited_diver');
   await button(page, 'Continue').click();
-  await expect(shownText(page, 'No dives yet')).toBeVisible();
-  const address = server.url;
-  const session = await createApi({address}).call(signIn, {
-    email,
-    password: PASSWORD,
-  });
-  const credentials = createCredentials(address, session, () => {});
-  const offers = await offersOf({api: createApi({address, credentials})});
-  expect(offers).toMatchObject([{from: {id: diver.id}}]);
-  await page.goto(`/shares/${offers[0].id}`);
+  await openTab(page, 'Inbox');
+  await button(page, /Reef Diver shared a dive with you/).click();
   await expect(shownText(page, 'House Reef', true)).toBeVisible();
   await expect(button(page, 'Accept')).toBeVisible();
 });

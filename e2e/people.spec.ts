@@ -29,14 +29,25 @@ test('people: find, follow, report, block and unblock a diver', async ({
   await expect(shownText(page, 'Nobody is blocked')).toBeVisible();
 });
 
-test('people: a notification appears live and opens its place', async ({
+test('people: a notification appears live, opens its place and is grouped', async ({
   diver,
   apiDiver,
 }) => {
   const {page, id} = diver;
-  const first = await apiDiver('Wall Diver');
+  const [first, second] = [
+    await apiDiver('Wall Diver'),
+    await apiDiver('Kelp Diver'),
+  ];
   await expect(shownText(page, 'No dives yet')).toBeVisible();
   await first.api.call(setFollow, {id, on: true});
   await button(page, /Wall Diver started following you/).click();
   await expect(page.getByRole('heading', {name: 'Wall Diver'})).toBeVisible();
+
+  await page.goto('/notifications');
+  await second.api.call(setFollow, {id, on: true});
+  await expect(
+    button(page, /Kelp Diver and 1 other started following you/),
+  ).toBeVisible();
+  await button(page, 'Mark all as read').click();
+  await expect(page.getByRole('img', {name: 'Unread'})).toBeHidden();
 });

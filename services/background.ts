@@ -2,6 +2,7 @@ import {followBuddies} from './buddies/list';
 import {messageQueue} from './chat/queue';
 import {startComments} from './comments';
 import {recordMediaOf} from './media/recordMedia';
+import {followInbox} from './inbox';
 import {logbookOf} from './logbook';
 import {followPeople} from './people';
 import {publisherOf} from './posts/publisher';
@@ -14,6 +15,7 @@ const BACKGROUND_FEATURES: ((workspace: Workspace) => unknown)[] = [
   logbookOf,
   followPeople,
   followBuddies,
+  followInbox,
   reactionsOf,
   messageQueue,
   startComments,

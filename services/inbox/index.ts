@@ -21,9 +21,11 @@ const REFETCH_DELAY_MS = SECOND / 4;
 /** Reads again whatever a change of members, name or mute makes stale. */
 export const refetchConversations = ({queries}: Workspace) =>
   Promise.all(
-    [getInbox, getConversation, listMembers].map(endpoint =>
-      queries.invalidateQueries({queryKey: endpointKey(endpoint)}),
-    ),
+    [
+      endpointKey(getInbox),
+      endpointKey(getConversation),
+      endpointKey(listMembers),
+    ].map(queryKey => queries.invalidateQueries({queryKey})),
   );
 
 // A failure means a lost connection, and the next one subscribes again.

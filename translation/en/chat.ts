@@ -11,6 +11,8 @@ export const chat = {
   inbox: {
     conversations: 'Conversations',
     requests: 'Message requests',
+    accept: 'Accept',
+    decline: 'Decline',
     newMessage: 'New message',
     empty: 'No conversations yet',
     emptyMessage: 'Say hello to divers everywhere, or write to a buddy.',
@@ -50,7 +52,8 @@ export const chat = {
     leaveEffect: 'You will no longer see its messages.',
   },
   problems: {
-    awaitingAcceptance: 'You can send more once this diver accepts your request.',
+    awaitingAcceptance:
+      'You can send more once this diver accepts your request.',
     groupFull: 'A group holds at most {{limit}} divers.',
     messagingOneself: 'You cannot message yourself.',
     messagingOwnPage: 'A page and its own managers cannot message each other.',

@@ -1,9 +1,22 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {getConversation, removeMember, setMuted} from '../../../models/api/chat';
+import {
+  getConversation,
+  removeMember,
+  setMuted,
+} from '../../../models/api/chat';
 import {refetchConversations} from '../../../services/inbox';
 import {endpointQuery} from '../../../services/queries';
-import {ListRow, OfflineBanner, QueryView, Screen, SwitchRow, attempt, confirm, useWorkspace} from '../../generic';
+import {
+  ListRow,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  SwitchRow,
+  attempt,
+  confirm,
+  useWorkspace,
+} from '../../generic';
 import {useAppNavigation, type ScreenProps} from '../../navigation';
 import {Members} from './Members';
 import {useConversationName} from './naming';
@@ -36,7 +49,10 @@ export function ChatInfoScreen({route}: ScreenProps<'ChatInfo'>) {
   };
 
   return (
-    <Screen scroll title={query.data ? nameOf(query.data) : t('chat.info.title')} top={<OfflineBanner />}>
+    <Screen
+      scroll
+      title={query.data ? nameOf(query.data) : t('chat.info.title')}
+      top={<OfflineBanner />}>
       <QueryView query={query}>
         {conversation => (
           <>

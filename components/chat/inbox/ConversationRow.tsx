@@ -1,7 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Conversation} from '../../../models/chat';
-import {Avatar, Badge, Icon, ListRow, Row, Stack, Text, useFormat, useWorkspace} from '../../generic';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+  useFormat,
+  useWorkspace,
+} from '../../generic';
 import {useConversationName} from './naming';
 
 function usePreview({last, kind, page}: Conversation) {
@@ -18,7 +28,10 @@ function usePreview({last, kind, page}: Conversation) {
   return kind === 'direct' ? text : t('chat.inbox.from', {name, text});
 }
 
-export function ConversationRow(props: {conversation: Conversation; onPress(): void}) {
+export function ConversationRow(props: {
+  conversation: Conversation;
+  onPress(): void;
+}) {
   const {conversation, onPress} = props;
   const {peer, last, muted, unread} = conversation;
   const format = useFormat();
@@ -27,7 +40,12 @@ export function ConversationRow(props: {conversation: Conversation; onPress(): v
     <ListRow
       title={name}
       subtitle={usePreview(conversation)}
-      leading={<Avatar name={peer?.displayName ?? name} mediaId={peer?.avatarMediaId} />}
+      leading={
+        <Avatar
+          name={peer?.displayName ?? name}
+          mediaId={peer?.avatarMediaId}
+        />
+      }
       trailing={
         <Stack gap="xs" style={styles.status}>
           {last && (

@@ -3,12 +3,23 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {openDirect} from '../../../models/api/chat';
 import {WORLDWIDE, type Conversation} from '../../../models/chat';
-import {Button, EmptyState, ListRow, OfflineBanner, QueryView, Screen, SectionHeading, attempt, useWorkspace} from '../../generic';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  SectionHeading,
+  attempt,
+  useWorkspace,
+} from '../../generic';
 import {useAppNavigation} from '../../navigation';
 import {InboxNotices} from '../../notifications/InboxNotices';
 import {DiverPicker} from '../../people/DiverPicker';
 import {ConversationRow} from './ConversationRow';
 import {NewGroupSheet} from './NewGroupSheet';
+import {RequestRow} from './RequestRow';
 import {useInbox, useOpenRoom} from './useInbox';
 
 export function InboxScreen() {
@@ -22,36 +33,64 @@ export function InboxScreen() {
   const open = ({id}: Conversation) => navigation.push('Chat', {id});
   const requests = conversations.filter(({status}) => status === 'requested');
   const active = conversations.filter(({status}) => status === 'active');
-  const rowOf = (conversation: Conversation) => (
-    <ConversationRow key={conversation.id} conversation={conversation} onPress={() => open(conversation)} />
-  );
 
   return (
     <Screen
       title={t('common.tabs.Inbox')}
       top={<OfflineBanner />}
       actions={[
-        {icon: 'people', label: t('chat.group.new'), onPress: () => setSheet('group')},
-        {icon: 'edit', label: t('chat.inbox.newMessage'), onPress: () => setSheet('message')},
+        {
+          icon: 'people',
+          label: t('chat.group.new'),
+          onPress: () => setSheet('group'),
+        },
+        {
+          icon: 'edit',
+          label: t('chat.inbox.newMessage'),
+          onPress: () => setSheet('message'),
+        },
       ]}>
       <FlatList
         data={active}
-        renderItem={({item}) => rowOf(item)}
+        renderItem={({item}) => (
+          <ConversationRow conversation={item} onPress={() => open(item)} />
+        )}
         onEndReached={loadMore}
         ListHeaderComponent={
           <>
             <InboxNotices />
-            <ListRow icon="globe" title={t('chat.rooms.browse')} onPress={() => navigation.push('Rooms')} />
-            {requests.length > 0 && <SectionHeading inset title={t('chat.inbox.requests')} />}
-            {requests.map(rowOf)}
-            {active.length > 0 && <SectionHeading inset title={t('chat.inbox.conversations')} />}
+            <ListRow
+              icon="globe"
+              title={t('chat.rooms.browse')}
+              onPress={() => navigation.push('Rooms')}
+            />
+            {requests.length > 0 && (
+              <SectionHeading inset title={t('chat.inbox.requests')} />
+            )}
+            {requests.map(request => (
+              <RequestRow
+                key={request.id}
+                conversation={request}
+                onPress={() => open(request)}
+              />
+            ))}
+            {active.length > 0 && (
+              <SectionHeading inset title={t('chat.inbox.conversations')} />
+            )}
           </>
         }
         ListEmptyComponent={
           <QueryView query={query}>
             {() => (
-              <EmptyState icon="chat" title={t('chat.inbox.empty')} message={t('chat.inbox.emptyMessage')}>
-                <Button icon="globe" label={t('chat.rooms.joinWorldwide')} onPress={() => openRoom(WORLDWIDE)} />
+              <EmptyState
+                icon="chat"
+                title={t('chat.inbox.empty')}
+                message={t('chat.inbox.emptyMessage')}>
+                <Button
+                  icon="globe"
+                  label={t('chat.rooms.joinWorldwide')}
+                  onPress={() => openRoom(WORLDWIDE)}
+                />
               </EmptyState>
             )}
           </QueryView>
@@ -61,10 +100,14 @@ export function InboxScreen() {
         <DiverPicker
           title={t('chat.inbox.newMessage')}
           onClose={closeSheet}
-          onPick={({id}) => attempt(() => api.call(openDirect, {diverId: id}).then(open))}
+          onPick={({id}) =>
+            attempt(() => api.call(openDirect, {diverId: id}).then(open))
+          }
         />
       )}
-      {sheet === 'group' && <NewGroupSheet onClose={closeSheet} onCreated={open} />}
+      {sheet === 'group' && (
+        <NewGroupSheet onClose={closeSheet} onCreated={open} />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,16 @@ import type {Diver} from '../../../models/account';
 import {addMembers, listMembers, removeMember} from '../../../models/api/chat';
 import type {Conversation} from '../../../models/chat';
 import {endpointQuery} from '../../../services/queries';
-import {IconButton, ListRow, Pill, QueryView, SectionHeading, attempt, confirm, useWorkspace} from '../../generic';
+import {
+  IconButton,
+  ListRow,
+  Pill,
+  QueryView,
+  SectionHeading,
+  attempt,
+  confirm,
+  useWorkspace,
+} from '../../generic';
 import {useAppNavigation} from '../../navigation';
 import {DiverPicker} from '../../people/DiverPicker';
 import {DiverRow} from '../../people/DiverRow';
@@ -39,7 +48,11 @@ export function Members({conversation}: {conversation: Conversation}) {
     <>
       <SectionHeading inset title={t('chat.info.members')} />
       {kind === 'group' && status === 'active' && (
-        <ListRow icon="personAdd" title={t('chat.group.add')} onPress={() => setPicking(true)} />
+        <ListRow
+          icon="personAdd"
+          title={t('chat.group.add')}
+          onPress={() => setPicking(true)}
+        />
       )}
       <QueryView query={query}>
         {({items, adminId}) =>
@@ -47,9 +60,12 @@ export function Members({conversation}: {conversation: Conversation}) {
             <DiverRow
               key={diver.id}
               diver={diver}
-              trailing={diver.id === adminId && <Pill label={t('chat.group.admin')} />}
+              trailing={
+                diver.id === adminId && <Pill label={t('chat.group.admin')} />
+              }
               action={
-                adminId === diverId && diver.id !== diverId && (
+                adminId === diverId &&
+                diver.id !== diverId && (
                   <IconButton
                     icon="close"
                     label={t('common.removeItem', {name: diver.displayName})}

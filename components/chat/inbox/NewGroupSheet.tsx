@@ -47,7 +47,10 @@ export function NewGroupSheet({onCreated, onClose}: Props) {
           {divers.length > 0 && <SubmitButton label={t('chat.group.create')} />}
         </Stack>
       </Form>
-      <DiverSearch exclude={diverIds} onPick={diver => setDivers([...divers, diver])} />
+      <DiverSearch
+        exclude={diverIds}
+        onPick={diver => setDivers([...divers, diver])}
+      />
     </Sheet>
   );
 }

@@ -4,7 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {listRooms} from '../../../models/api/chat';
 import {WORLDWIDE} from '../../../models/chat';
 import {endpointQuery} from '../../../services/queries';
-import {CountryPicker, ListRow, OfflineBanner, QueryView, Screen, useWorkspace} from '../../generic';
+import {
+  CountryPicker,
+  ListRow,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  useWorkspace,
+} from '../../generic';
 import {useRoomName} from './naming';
 import {useOpenRoom} from './useInbox';
 
@@ -22,7 +29,11 @@ export function RoomsScreen() {
   const [picking, setPicking] = useState(false);
   return (
     <Screen scroll title={t('chat.rooms.title')} top={<OfflineBanner />}>
-      <ListRow icon="search" title={t('chat.rooms.find')} onPress={() => setPicking(true)} />
+      <ListRow
+        icon="search"
+        title={t('chat.rooms.find')}
+        onPress={() => setPicking(true)}
+      />
       <QueryView query={query}>
         {({members}) =>
           [WORLDWIDE, ...busiestCountries(members)].map(key => (
@@ -36,7 +47,9 @@ export function RoomsScreen() {
           ))
         }
       </QueryView>
-      {picking && <CountryPicker onPick={openRoom} onClose={() => setPicking(false)} />}
+      {picking && (
+        <CountryPicker onPick={openRoom} onClose={() => setPicking(false)} />
+      )}
     </Screen>
   );
 }

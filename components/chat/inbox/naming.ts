@@ -20,6 +20,8 @@ export function useConversationName() {
     if (!page) {
       return diver;
     }
-    return asPage ? t('chat.inbox.viaPage', {diver, page: page.name}) : page.name;
+    return asPage
+      ? t('chat.inbox.viaPage', {diver, page: page.name})
+      : page.name;
   };
 }
