@@ -16,6 +16,8 @@ export const EXCERPT_LENGTH = 140;
 /** The key of the Worldwide room; every other room's is its country's code. */
 export const WORLDWIDE = 'world';
 
+/** Ids are compared as text and name socket rooms, so they have one spelling. */
+export const chatIdSchema = z.uuid().toLowerCase();
 export const messageTextSchema = requiredText(MAX_MESSAGE_LENGTH);
 export const groupNameSchema = requiredText(60);
 

@@ -3,6 +3,7 @@ import {diverSchema} from '../account';
 import {
   MAX_GROUP_MEMBERS,
   WORLDWIDE,
+  chatIdSchema,
   conversationSchema,
   groupNameSchema,
 } from '../chat';
@@ -20,9 +21,9 @@ import {
 export const INBOX_PAGE = 100;
 export const MAX_INBOX = 5000;
 
-const byId = z.object({id: z.uuid()});
+const byId = z.object({id: chatIdSchema});
 const diverIds = z
-  .array(z.uuid())
+  .array(chatIdSchema)
   .min(1)
   .max(MAX_GROUP_MEMBERS - 1);
 
@@ -46,7 +47,7 @@ export const openDirect = endpoint({
   method: 'POST',
   path: '/conversations/direct',
   summary: 'Find or start the direct conversation with a diver',
-  input: z.object({diverId: z.uuid()}),
+  input: z.object({diverId: chatIdSchema}),
   output: conversationSchema,
 });
 
@@ -55,7 +56,7 @@ export const openPageConversation = endpoint({
   path: '/conversations/page',
   summary:
     'Find or start a conversation with a page or, given diverId, as the page',
-  input: z.object({pageId: z.uuid(), diverId: z.uuid().optional()}),
+  input: z.object({pageId: chatIdSchema, diverId: chatIdSchema.optional()}),
   output: conversationSchema,
 });
 
@@ -98,7 +99,7 @@ export const removeMember = endpoint({
   method: 'DELETE',
   path: '/conversations/:id/members/:diverId',
   summary: 'Leave a group or room, or remove a member as the admin',
-  input: byId.extend({diverId: z.uuid()}),
+  input: byId.extend({diverId: chatIdSchema}),
   output: nothing,
 });
 
@@ -170,7 +171,7 @@ export const typingHeard = serverEvent(
 
 export const conversationRead = serverEvent(
   'conversation:read',
-  byId.extend({diverId: z.uuid(), position: z.int()}),
+  byId.extend({diverId: chatIdSchema, position: z.int()}),
 );
 
 /** Something that the counter does not cover: members, name, mute, access. */

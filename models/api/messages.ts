@@ -1,19 +1,24 @@
 import {z} from 'zod';
-import {messageBodySchema, messageSchema, messageTextSchema} from '../chat';
+import {
+  chatIdSchema,
+  messageBodySchema,
+  messageSchema,
+  messageTextSchema,
+} from '../chat';
 import {requiredText, text} from '../text';
 import {endpoint, queryInt, serverEvent, socketRequest} from './contract';
 import {pageCursor, pageOf} from './paging';
 
 export const HISTORY_PAGE = 50;
 
-const byId = z.object({id: z.uuid()});
-const inConversation = z.object({conversationId: z.uuid()});
+const byId = z.object({id: chatIdSchema});
+const inConversation = z.object({conversationId: chatIdSchema});
 
 const newMessageSchema = inConversation.extend({
-  id: z.uuid(),
+  id: chatIdSchema,
   text: messageTextSchema,
-  replyToId: z.uuid().optional(),
-  diveId: z.uuid().optional(),
+  replyToId: chatIdSchema.optional(),
+  diveId: chatIdSchema.optional(),
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 

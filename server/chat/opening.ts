@@ -76,7 +76,7 @@ export const messagingOneself = () =>
 
 export function serveDirect(context: Context, router: Router) {
   router.diver(openDirect, async ({diverId, input}) => {
-    const peerId = input.diverId.toLowerCase();
+    const peerId = input.diverId;
     if (peerId === diverId) {
       throw messagingOneself();
     }

@@ -14,7 +14,7 @@ const SEATS_PER_INSERT = 1000;
 export function servePageConversations(context: Context, router: Router) {
   const {db} = context;
   router.diver(openPageConversation, async ({diverId: callerId, input}) => {
-    const diverId = input.diverId?.toLowerCase() ?? callerId;
+    const diverId = input.diverId ?? callerId;
     const findPage = diverId === callerId ? pageWithRole : requireStaff;
     const {id: pageId} = await findPage(db, input.pageId, callerId);
     await requireReachable(db, callerId, [diverId]);
