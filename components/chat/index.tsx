@@ -8,7 +8,7 @@ export type ChatParams = {
   ChatInfo: {id: string};
 };
 
-export const chatScreens: ScreenTable<Omit<ChatParams, 'Chat'>> = {
+export const chatScreens: ScreenTable<ChatParams> = {
   Inbox: {
     path: 'inbox',
     screen: () => require('./inbox/InboxScreen').InboxScreen,
@@ -17,6 +17,10 @@ export const chatScreens: ScreenTable<Omit<ChatParams, 'Chat'>> = {
   Rooms: {
     path: 'rooms',
     screen: () => require('./inbox/RoomsScreen').RoomsScreen,
+  },
+  Chat: {
+    path: 'chats/:id',
+    screen: () => require('./conversation/ChatScreen').ChatScreen,
   },
   ChatInfo: {
     path: 'chats/:id/info',

@@ -4,6 +4,7 @@ import {certifications} from './certifications';
 import {chat} from './chat';
 import {comments} from './comments';
 import {common} from './common';
+import {conversation} from './conversation';
 import {feed} from './feed';
 import {gear} from './gear';
 import {logbook} from './logbook';
@@ -21,6 +22,7 @@ const features = {
   logbook,
   transfer,
   chat,
+  conversation,
   people,
   reactions,
   notifications,
