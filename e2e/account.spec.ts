@@ -86,3 +86,19 @@ test('account: a second tab waits until it is told to take over', async ({
   await expect(shownText(second, 'No dives yet')).toBeVisible();
   await expect(shownText(page, 'Open in another tab')).toBeVisible();
 });
+
+test('account: deleting offers the export, asks twice, and ends the account', async ({
+  openDiver,
+}) => {
+  const {page, email} = await openDiver(undefined, '/settings');
+  await button(page, 'Delete account').click();
+  await expect(button(page, 'Export my dives first')).toBeVisible();
+  await page.getByLabel('Password', {exact: true}).fill(PASSWORD);
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+  await expect(button(page, 'Create an account')).toBeVisible();
+  await enter(page, email, PASSWORD, 'Sign in');
+  await expect(
+    shownText(page, 'Wrong e-mail address or password.'),
+  ).toBeVisible();
+});

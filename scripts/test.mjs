@@ -12,6 +12,11 @@ const jest = (args, TEST_DATABASE_URL) =>
     env: {...process.env, TEST_DATABASE_URL},
   });
 
+// Some tests run the command line as its own process.
+if (!succeeds(process.execPath, ['scripts/build-server.mjs'])) {
+  process.exit(1);
+}
+
 if (process.argv.length > 2) {
   process.exit(
     jest(process.argv.slice(2), process.env.TEST_DATABASE_URL) ? 0 : 1,

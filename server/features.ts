@@ -1,4 +1,5 @@
 import {accountsFeature} from './accounts';
+import {backupFeature} from './backup';
 import {buddiesFeature} from './buddies';
 import {chatFeature} from './chat';
 import {commentsFeature} from './comments';
@@ -33,4 +34,5 @@ export const FEATURES: Feature[] = [
   postsFeature,
   mediaFeature,
   sitesFeature,
+  backupFeature,
 ];

@@ -110,6 +110,11 @@ export function SettingsScreen() {
         title={t('account.signOut.action')}
         onPress={() => attempt(signOut)}
       />
+      <ListRow
+        icon="delete"
+        title={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {join} from 'node:path';
 import {openApp, type AppOptions} from '../app';
+import {restore} from '../backup/restore';
 import {readConfig} from '../config';
 import {DataFolderInUse, databaseCause} from '../db/errors';
 import {FEATURES} from '../features';
@@ -21,6 +22,11 @@ const usage = () =>
       summary: 'Read logbook files and write them as one',
     },
     ...commandsOf(FEATURES),
+    {
+      name: 'restore',
+      usage: 'FOLDER',
+      summary: 'Load a backup into an empty database, with no server running',
+    },
   ]
     .map(
       command =>
@@ -47,7 +53,8 @@ async function runHereOrInServer(options: AppOptions, line: CommandLine) {
 /** Every command that needs the server's code. Resolves to the exit code. */
 export async function operate(args: string[], distFolder: string) {
   const isServe = args.length === 1 && args[0] === 'serve';
-  if (!isServe && !findCommand(FEATURES, args)) {
+  const backup = args.length === 2 && args[0] === 'restore' && args[1];
+  if (!isServe && !backup && !findCommand(FEATURES, args)) {
     const askedForHelp = ['help', '--help', '-h'].includes(args[0] ?? '');
     console[askedForHelp ? 'log' : 'error'](usage());
     return askedForHelp ? 0 : 2;
@@ -59,6 +66,8 @@ export async function operate(args: string[], distFolder: string) {
   };
   if (isServe) {
     await serve(options);
+  } else if (backup) {
+    console.log(await restore(options, backup));
   } else {
     console.log(await runHereOrInServer(options, {args, cwd: process.cwd()}));
   }

@@ -1,4 +1,15 @@
-import {and, desc, eq, lt, lte, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  lt,
+  lte,
+  ne,
+  notExists,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {z} from 'zod';
 import * as api from '../../models/api/notifications';
 import {DAY, instantSchema} from '../../models/time';
@@ -7,7 +18,7 @@ import type {Db} from '../db';
 import {readCursor, toPage} from '../http/paging';
 import {diverRoom} from '../realtime';
 import {present} from './present';
-import {notifications} from './tables';
+import {notificationActs, notifications} from './tables';
 
 const PAGE_SIZE = 30;
 const LIFETIME = 90 * DAY;
@@ -64,6 +75,20 @@ export const notificationsFeature: Feature = {
       context.realtime.emit(diverRoom(diverId), api.notificationsRead, {});
       return {};
     });
+  },
+  /** Removes the groups that would be left with no one in them. */
+  async beforeAccountDeleted(_, tx, accountId) {
+    const {notificationId, actorId} = notificationActs;
+    const acts = (which?: SQL) =>
+      tx.select({notificationId}).from(notificationActs).where(which);
+    await tx
+      .delete(notifications)
+      .where(
+        and(
+          inArray(id, acts(eq(actorId, accountId))),
+          notExists(acts(and(eq(notificationId, id), ne(actorId, accountId)))),
+        ),
+      );
   },
   jobs: [
     {

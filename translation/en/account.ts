@@ -66,6 +66,16 @@ export const account = {
       'What has not synced stays on this device only, and is sent when you sign in here again.',
     confirm: 'Sign out anyway',
   },
+  deletion: {
+    title: 'Delete account',
+    explanation:
+      'This removes your dives, photos, posts, gear, cards, comments, messages and reactions from the server and your devices. Sites you added stay, without your name. Transfer or delete any page you own first.',
+    exportFirst: 'Export my dives first',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: 'This cannot be undone.',
+    confirm: 'Delete for good',
+  },
   settings: {
     title: 'Settings',
     units: 'Units',
