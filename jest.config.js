@@ -54,4 +54,9 @@ const components = {
   ],
 };
 
-module.exports = {projects: [logic, components], testTimeout: 60_000};
+module.exports = {
+  projects: [logic, components],
+  testTimeout: 60_000,
+  // The query cache keeps timers for minutes, which would hold a run open.
+  forceExit: true,
+};
