@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import type {Diver} from '../../models/account';
 import {markRead, sendTyping} from '../../models/api/chat';
-import {showsTyping} from '../../models/chat';
+import {showsTyping, type Conversation} from '../../models/chat';
 import {SECOND} from '../../models/time';
 import {isFinalRefusal} from '../api/errors';
 import {RetryingTask} from '../retryingTask';
@@ -45,6 +45,16 @@ export class Presence {
       diverId === this.workspace.diverId ? 'readPosition' : 'seenPosition';
     if (conversation && position > conversation[pointer]) {
       this.store.update({conversation: {...conversation, [pointer]: position}});
+    }
+  }
+
+  /** A read of the conversation may be older than the events heard meanwhile. */
+  keepPointers(before?: Conversation) {
+    if (before) {
+      this.moveReadPointer(this.workspace.diverId, before.readPosition);
+    }
+    if (before?.peer) {
+      this.moveReadPointer(before.peer.id, before.seenPosition);
     }
   }
 

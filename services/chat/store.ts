@@ -10,6 +10,7 @@ import {followConversation} from './live';
 import {Presence} from './presence';
 import {
   latestPage,
+  withChanges,
   withMessages,
   withOlder,
   type Transcript,
@@ -133,8 +134,12 @@ export class ConversationStore {
     this.needsDetails = false;
     try {
       const details = withDetails ? await this.subscribe() : {};
-      const transcript = await this.readChanges();
+      const reply = await this.readChanges();
+      // Nothing may be awaited from here on, or events could be overwritten.
+      const transcript = withChanges(this.transcript, reply);
+      const before = this.state.getState().conversation;
       this.update({...details, transcript, error: undefined});
+      this.presence.keepPointers(before);
       if (this.heard > transcript.seq) {
         this.catchingUp.request();
       }
@@ -162,20 +167,13 @@ export class ConversationStore {
     return {conversation, opened: this.watchers > 0 ? opened : undefined};
   }
 
-  private async readChanges(): Promise<Transcript> {
+  private readChanges() {
     this.heard = 0;
-    const {afresh, ...reply} = await this.workspace.api.call(getChanges, {
+    return this.workspace.api.call(getChanges, {
       conversationId: this.id,
       after: this.transcript?.seq ?? 0,
       edition: this.transcript?.edition ?? 'none',
     });
-    const {transcript} = this;
-    return afresh || !transcript
-      ? reply
-      : {
-          ...withMessages(transcript, reply.messages),
-          seq: Math.max(transcript.seq, reply.seq),
-        };
   }
 
   private async restore() {

@@ -41,6 +41,17 @@ export function withMessages(
   return {...transcript, messages};
 }
 
+export const withChanges = (
+  transcript: Transcript | undefined,
+  {afresh, ...reply}: History & {afresh: boolean},
+): Transcript =>
+  afresh || !transcript
+    ? reply
+    : {
+        ...withMessages(transcript, reply.messages),
+        seq: Math.max(transcript.seq, reply.seq),
+      };
+
 /** The cursor steps back, since changes to the page were ignored until now. */
 export const withOlder = (transcript: Transcript, page: History) => ({
   ...withMessages(transcript, page.messages, 0),
