@@ -4,6 +4,7 @@ import {useInboxBadge} from './inbox/useInbox';
 export type ChatParams = {
   Inbox: undefined;
   Rooms: undefined;
+  SendDive: {diveId: string};
   Chat: {id: string; messageId?: string};
   ChatInfo: {id: string};
 };
@@ -13,6 +14,10 @@ export const chatScreens: ScreenTable<ChatParams> = {
     path: 'inbox',
     screen: () => require('./inbox/InboxScreen').InboxScreen,
     useBadge: useInboxBadge,
+  },
+  SendDive: {
+    path: 'inbox/send/:diveId',
+    screen: () => require('./inbox/SendDiveScreen').SendDiveScreen,
   },
   Rooms: {
     path: 'rooms',

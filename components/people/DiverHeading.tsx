@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {openDirect} from '../../models/api/chat';
 import {setFollow, type PublicProfile} from '../../models/api/people';
 import {
   Button,
@@ -13,6 +14,7 @@ import {
   showError,
   useWorkspace,
 } from '../generic';
+import {useAppNavigation} from '../navigation';
 import {DiverAvatar} from './DiverRow';
 import {useBlocking} from './safety';
 
@@ -25,10 +27,23 @@ function ContactButtons({diver: {id}, isFollowed}: PublicProfile) {
     onSuccess: () => queries.invalidateQueries(),
     onError: showError,
   });
+  const navigation = useAppNavigation();
+  const message = useMutation({
+    mutationFn: () => api.call(openDirect, {diverId: id}),
+    onSuccess: conversation => navigation.push('Chat', {id: conversation.id}),
+    onError: showError,
+  });
   return (
     <Row>
       <Button
-        kind={isFollowed ? 'secondary' : 'primary'}
+        icon="chat"
+        label={t('people.profile.message')}
+        busy={message.isPending}
+        onPress={() => message.mutate()}
+        style={styles.half}
+      />
+      <Button
+        kind="secondary"
         icon={isFollowed ? 'check' : 'add'}
         label={t(
           isFollowed ? 'people.profile.following' : 'people.profile.follow',

@@ -3,9 +3,11 @@ import {
   notificationNew,
   type Notification,
 } from '../../models/api/notifications';
+import {messageCreated} from '../../models/api/messages';
 import {shareNew} from '../../models/api/shares';
 import {Emitter} from '../emitter';
 import type {Workspace} from '../workspace';
+import {pushOfMessage} from './messages';
 
 /** Something to tell the diver now. `path` is the address that it opens. */
 export type PushMessage = {path: string; from: Diver; excerpt: string} & (
@@ -33,6 +35,14 @@ export function localPushGateway(workspace: Workspace): PushGateway {
     async register() {
       stop();
       stops = [
+        realtime.on(messageCreated, async message => {
+          const push = await pushOfMessage(workspace, message).catch(
+            () => undefined,
+          );
+          if (push) {
+            messages.emit(push);
+          }
+        }),
         realtime.on(shareNew, ({id, from, dive}) =>
           messages.emit({
             type: 'share',

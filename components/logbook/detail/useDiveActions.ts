@@ -41,6 +41,11 @@ export function useDiveActions(dive: Dive): SheetAction[] {
       label: t('feed.postDive'),
       onPress: () => navigation.push('Compose', {diveId: id}),
     },
+    {
+      icon: 'chat',
+      label: t('comments.dive.send'),
+      onPress: () => navigation.push('SendDive', {diveId: id}),
+    },
     ...publish,
     {
       icon: 'copy',
