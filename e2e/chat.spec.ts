@@ -70,6 +70,10 @@ test('chat: two divers talk live, offline, and edit and delete', async ({
   await button(wreck.page, 'Delete').last().click();
   await expect(message(reef.page, 'This message was deleted')).toBeVisible();
   await expect(message(reef.page, 'Wrong chat')).toHaveCount(0);
+  await expect(message(reef.page, 'Bring nitrox')).toContainText('Seen');
+  await expect(
+    reef.page.getByRole('tab', {name: 'Inbox', exact: true}),
+  ).toBeVisible();
   const {messages} = await first.api.call(getHistory, {conversationId: id});
   expect(messages.filter(({text}) => text === 'Bring nitrox')).toHaveLength(1);
 });

@@ -10,7 +10,10 @@ export function useMarkingRead(
 ) {
   const isReading = useIsFocused() && isAtEnd && !!opened;
   const {presence} = controls.store;
-  const newest = transcript?.messages[0]?.position;
+  // The diver's own message can be ahead of the cursor, with unread ones still to come.
+  const newest =
+    transcript &&
+    Math.min(transcript.messages[0]?.position ?? 0, transcript.seq);
   useEffect(() => {
     if (isReading && newest) {
       const mark = () =>
