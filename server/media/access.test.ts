@@ -39,15 +39,13 @@ async function isStored(storageKey: string) {
 
 async function addCard(diver: TestDiver, cardImageId: string) {
   const {workspace, close} = await openDevice(diver);
-  await workspace.records
-    .of('certification')
-    .save({
-      id: randomUUID(),
-      agency: 'PADI',
-      level: 'Rescue',
-      issuedOn: '2020-01-01',
-      cardImageId,
-    });
+  await workspace.records.of('certification').save({
+    id: randomUUID(),
+    agency: 'PADI',
+    level: 'Rescue',
+    issuedOn: '2020-01-01',
+    cardImageId,
+  });
   await workspace.sync.run();
   await close();
 }

@@ -58,18 +58,16 @@ test('pages of the feed skip and repeat nothing, with many sources and equal tim
   const {db} = server.context;
   const createdAt = new Date();
   const pageIds = Array.from({length: 30}, () => randomUUID());
-  await db
-    .insert(pages)
-    .values(
-      pageIds.map(id => ({
-        id,
-        name: id,
-        searchText: '',
-        kind: 'club',
-        description: '',
-        createdAt,
-      })),
-    );
+  await db.insert(pages).values(
+    pageIds.map(id => ({
+      id,
+      name: id,
+      searchText: '',
+      kind: 'club',
+      description: '',
+      createdAt,
+    })),
+  );
   await db
     .insert(pageFollows)
     .values(
@@ -160,16 +158,14 @@ test('a block or a suspension hides posts, and only the author deletes', async (
 test("a page's staff post and delete in its name, until they are removed", async () => {
   const {db} = server.context;
   const [pageId, createdAt] = [randomUUID(), new Date()];
-  await db
-    .insert(pages)
-    .values({
-      id: pageId,
-      name: 'Club',
-      searchText: '',
-      kind: 'club',
-      description: '',
-      createdAt,
-    });
+  await db.insert(pages).values({
+    id: pageId,
+    name: 'Club',
+    searchText: '',
+    kind: 'club',
+    description: '',
+    createdAt,
+  });
   await db
     .insert(pageStaff)
     .values({pageId, diverId: writer.id, role: 'manager', addedAt: createdAt});
