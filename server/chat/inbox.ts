@@ -20,13 +20,16 @@ const lastMessageId = sql<string | null>`(
   select ${messages.id} from ${messages} where ${visibleTo(members)}
   order by ${messages.position} desc limit 1)`;
 
+// Inside CASE, so that the planner cannot take it for rare and sort the whole
+// conversation instead of walking the index.
+const isFromAnother = sql`case when ${and(ne(messages.senderId, members.diverId), isNull(messages.deletedAt))} then true end`;
+
 const unread = sql<number>`(
   select count(*)::int from (
     select from ${messages} where ${and(
       visibleTo(members),
       gt(messages.position, members.readPosition),
-      ne(messages.senderId, members.diverId),
-      isNull(messages.deletedAt),
+      isFromAnother,
     )} order by ${messages.position} desc limit ${sql.raw(String(MAX_UNREAD))}
   ) as unread)`;
 
