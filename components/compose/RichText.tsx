@@ -6,7 +6,7 @@ import {Text, attempt} from '../generic';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & {text: string};
 
-/** What a diver wrote, with its web links and mentions tappable. */
+/** What a diver wrote, with its web links tappable and its mentions marked. */
 export function RichText({text, style, ...rest}: Props) {
   const styles = useStyles();
   const parts = useMemo(() => parseRichText(text), [text]);
