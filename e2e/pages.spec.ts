@@ -82,8 +82,16 @@ test('pages: a manager publishes a dive', async ({apiDiver, openDiver}) => {
 
   const {page} = await openDiver(manager, `/dives/${dive.id}`);
   await expect(shownText(page, 'Club Quarry').first()).toBeVisible();
-  await button(page, 'More actions').last().click();
-  await button(page, 'Publish to a page').click();
+  // The menu has this action only once the diver's pages have loaded.
+  const publish = button(page, 'Publish to a page');
+  await expect(async () => {
+    if (await button(page, 'Close').isVisible()) {
+      await button(page, 'Close').click({timeout: 3000});
+    }
+    await button(page, 'More actions').last().click({timeout: 3000});
+    await expect(publish).toBeVisible({timeout: 3000});
+  }).toPass();
+  await publish.click();
   await button(page, 'Quarry Club').click();
   await button(page, /^Make .*public/i).click();
   await expect(shownText(page, 'Published to Quarry Club')).toBeVisible();
